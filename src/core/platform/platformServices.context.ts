@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../createRequiredContext';
+import type { PlatformServices } from './platformServices';
+
+export const [PlatformServicesContext, usePlatformServices] =
+  createRequiredContext<PlatformServices>('PlatformServicesContext');
