@@ -1,0 +1,22 @@
+<?php
+
+declare( strict_types=1 );
+
+namespace Tillside\Connect\Format;
+
+final class Money {
+
+	/**
+	 * Returns a decimal string with a dot, rounded to the store's decimals.
+	 *
+	 * @param float|int|string|null $amount Null and an empty string are zero.
+	 */
+	public static function format( $amount ): string {
+		return number_format( (float) $amount, wc_get_price_decimals(), '.', '' );
+	}
+
+	/** @param float|int|string|null $amount WooCommerce stores an absent price as an empty string. */
+	public static function format_optional( $amount ): ?string {
+		return null === $amount || '' === $amount ? null : self::format( $amount );
+	}
+}
