@@ -1,0 +1,15 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+setUpTests();
+
+// findBy… and waitFor include real HTTP round trips, which exceed the 1 s default on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
