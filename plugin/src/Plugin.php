@@ -64,6 +64,9 @@ final class Plugin {
 			new Auth\AuthModule(),
 			new Rest\RestModule(),
 			new Store\StoreModule(),
+			new Products\ProductsModule(),
+			new Orders\OrdersModule(),
+			new Payments\PaymentsModule(),
 			new Support\SupportModule(),
 		);
 	}

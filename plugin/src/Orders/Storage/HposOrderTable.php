@@ -1,11 +1,6 @@
 <?php
-/**
- * Order SQL for High-Performance Order Storage.
- *
- * @package Tillside\Connect
- */
 
-declare(strict_types=1);
+declare( strict_types=1 );
 
 namespace Tillside\Connect\Orders\Storage;
 

@@ -1,11 +1,6 @@
 <?php
-/**
- * SQL access to orders, independent of the storage mode.
- *
- * @package Tillside\Connect
- */
 
-declare(strict_types=1);
+declare( strict_types=1 );
 
 namespace Tillside\Connect\Orders\Storage;
 

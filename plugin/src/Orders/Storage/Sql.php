@@ -1,11 +1,6 @@
 <?php
-/**
- * Escaped SQL fragments.
- *
- * @package Tillside\Connect
- */
 
-declare(strict_types=1);
+declare( strict_types=1 );
 
 namespace Tillside\Connect\Orders\Storage;
 

@@ -1,0 +1,111 @@
+<?php
+
+declare( strict_types=1 );
+
+namespace Tillside\Connect\Orders\Tracking;
+
+use Tillside\Connect\Format\Text;
+use Tillside\Connect\Rest\ApiException;
+use WC_Order;
+
+/** A shipment's carrier, tracking number and link. The values are plain text, stored as order meta. */
+final class Tracking {
+
+	public const ARGUMENT = array(
+		'type'       => array( 'object', 'null' ),
+		'properties' => array(
+			'carrier' => array(
+				'type'      => 'string',
+				'maxLength' => 100,
+			),
+			'number'  => array(
+				'type'      => 'string',
+				'maxLength' => 100,
+			),
+			'url'     => array(
+				'type'      => array( 'string', 'null' ),
+				'maxLength' => 2000,
+			),
+		),
+	);
+
+	private const CARRIER_META_KEY = '_tillside_tracking_carrier';
+	private const NUMBER_META_KEY  = '_tillside_tracking_number';
+	private const URL_META_KEY     = '_tillside_tracking_url';
+
+	private string $carrier;
+	private string $number;
+	private string $url;
+
+	private function __construct( string $carrier, string $number, string $url ) {
+		$this->carrier = $carrier;
+		$this->number  = $number;
+		$this->url     = $url;
+	}
+
+	/**
+	 * @param array{carrier?: string, number?: string, url?: string|null}|null $argument
+	 * @return self|null Null when every value is blank.
+	 * @throws ApiException When the link is not an http or https URL.
+	 */
+	public static function parse( ?array $argument ): ?self {
+		$url = Text::trim( $argument['url'] ?? '' );
+		if ( '' !== $url && 1 !== preg_match( '#^https?://[^\s<>"/?\#\\\\][^\s<>"]*$#iuD', $url ) ) {
+			throw ApiException::for_invalid_field( 'tracking', __( 'The tracking link must be a web address that starts with https:// or http://.', 'tillside-connect' ) );
+		}
+
+		return self::create( self::normalize_line( $argument['carrier'] ?? '' ), self::normalize_line( $argument['number'] ?? '' ), $url );
+	}
+
+	public static function find( WC_Order $order ): ?self {
+		return self::create(
+			(string) $order->get_meta( self::CARRIER_META_KEY ),
+			(string) $order->get_meta( self::NUMBER_META_KEY ),
+			(string) $order->get_meta( self::URL_META_KEY )
+		);
+	}
+
+	public function is_saved_on( WC_Order $order ): bool {
+		$saved_tracking = self::find( $order );
+
+		return null !== $saved_tracking && $saved_tracking->serialize() === $this->serialize();
+	}
+
+	public function save_on( WC_Order $order ): void {
+		$order->update_meta_data( self::CARRIER_META_KEY, $this->carrier );
+		$order->update_meta_data( self::NUMBER_META_KEY, $this->number );
+		$order->update_meta_data( self::URL_META_KEY, $this->url );
+		$order->save();
+	}
+
+	/** @return array{carrier: string, number: string, url: string|null} */
+	public function serialize(): array {
+		return array(
+			'carrier' => $this->carrier,
+			'number'  => $this->number,
+			'url'     => '' === $this->url ? null : $this->url,
+		);
+	}
+
+	/** Returns a "Label: value" line for each value that is not blank. */
+	public function format_text(): string {
+		$lines = array(
+			/* translators: %s: the name of a shipping carrier */
+			'' === $this->carrier ? '' : sprintf( __( 'Carrier: %s', 'tillside-connect' ), $this->carrier ),
+			/* translators: %s: a tracking number */
+			'' === $this->number ? '' : sprintf( __( 'Tracking number: %s', 'tillside-connect' ), $this->number ),
+			/* translators: %s: a URL */
+			'' === $this->url ? '' : sprintf( __( 'Tracking link: %s', 'tillside-connect' ), $this->url ),
+		);
+
+		return implode( "\n", array_filter( $lines ) );
+	}
+
+	private static function create( string $carrier, string $number, string $url ): ?self {
+		return '' === $carrier . $number . $url ? null : new self( $carrier, $number, $url );
+	}
+
+	private static function normalize_line( string $text ): string {
+		return Text::trim( (string) preg_replace( '/\s+/u', ' ', $text ) );
+	}
+}
