@@ -4,7 +4,8 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Support;
 
-use Tillside\Connect\Orders\OrderQuery;
+use Tillside\Connect\Orders\OrderRepository;
+use Tillside\Connect\Orders\OrderSerializer;
 use Tillside\Connect\Rest\ApiException;
 use Tillside\Connect\Rest\Arguments;
 use Tillside\Connect\Rest\Cursor;
@@ -66,9 +67,10 @@ final class TicketsController {
 	/** @return array<string, mixed> */
 	public function get_ticket( WP_REST_Request $request ): array {
 		$ticket = $this->require_ticket( $request['id'] );
+		$order  = OrderRepository::find_record( $ticket->requester->order_id );
 
 		return TicketSerializer::serialize_summary( $ticket ) + array(
-			'order'    => 0 === $ticket->requester->order_id ? null : OrderQuery::find_summary( $ticket->requester->order_id ),
+			'order'    => null === $order ? null : OrderSerializer::serialize_summary( $order ),
 			'messages' => array_map( array( TicketSerializer::class, 'serialize_message' ), $this->repository->get_messages( $ticket->id ) ),
 		);
 	}
