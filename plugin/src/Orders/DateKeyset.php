@@ -4,7 +4,7 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Orders;
 
-use Tillside\Connect\Orders\Storage\Sql;
+use Tillside\Connect\Database\Sql;
 use Tillside\Connect\Rest\Cursor;
 use Tillside\Connect\Rest\Page;
 

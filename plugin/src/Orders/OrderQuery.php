@@ -5,8 +5,8 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Orders;
 
 use Tillside\Connect\Database\Database;
+use Tillside\Connect\Database\Sql;
 use Tillside\Connect\Orders\Storage\OrderTable;
-use Tillside\Connect\Orders\Storage\Sql;
 use Tillside\Connect\Store\OrderStatuses;
 
 /** Selects and counts orders. OrderRepository loads the selected ones. */
@@ -21,8 +21,8 @@ final class OrderQuery {
 	 */
 	public static function find_page( ?string $status, OrderSearch $search, DateKeyset $keyset ): array {
 		$orders    = OrderTable::create();
-		$statuses  = array_keys( OrderStatuses::get_labels() );
-		$condition = "{$orders->is_order} AND " . $orders->get_status_condition( null === $status ? $statuses : array_intersect( $statuses, array( $status ) ) );
+		$statuses  = null === $status ? array_keys( OrderStatuses::get_labels() ) : array( $status );
+		$condition = "{$orders->is_order} AND {$orders->get_status_condition( $statuses )}";
 		if ( ! $search->is_empty() ) {
 			$condition .= ' AND ' . self::get_search_condition( $orders, $search );
 		}

@@ -5,8 +5,8 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Orders;
 
 use Tillside\Connect\Database\Database;
+use Tillside\Connect\Database\Sql;
 use Tillside\Connect\Orders\Storage\OrderTable;
-use Tillside\Connect\Orders\Storage\Sql;
 use Tillside\Connect\Payments\PaymentStatusSql;
 use Tillside\Connect\Rest\ApiException;
 use Tillside\Connect\Store\OrderStatuses;

@@ -5,8 +5,10 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Orders;
 
 use Tillside\Connect\Orders\Tracking\Tracking;
+use Tillside\Connect\Rest\ApiException;
 use Tillside\Connect\Rest\Arguments;
 use Tillside\Connect\Rest\Route;
+use Tillside\Connect\Store\OrderStatuses;
 use WP_REST_Request;
 
 final class OrdersController {
@@ -46,6 +48,11 @@ final class OrdersController {
 
 	/** @return array<string, mixed> */
 	public function list_orders( WP_REST_Request $request ): array {
+		// Not an `enum`: routes are declared on every REST request, and other plugins can register their statuses later.
+		if ( null !== $request['status'] && ! isset( OrderStatuses::get_labels()[ $request['status'] ] ) ) {
+			throw ApiException::for_invalid_field( 'status', __( 'The store has no such order status.', 'tillside-connect' ) );
+		}
+
 		return DateKeyset::create_envelope(
 			OrderQuery::find_page( $request['status'], new OrderSearch( $request['search'] ), new DateKeyset( $request['cursor'] ) ),
 			static fn( array $order_ids ): array => array_map( array( OrderSerializer::class, 'serialize_summary' ), OrderRepository::find_records( $order_ids ) )

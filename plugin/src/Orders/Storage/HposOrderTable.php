@@ -4,6 +4,8 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Orders\Storage;
 
+use Tillside\Connect\Database\Sql;
+
 /**
  * Maps order fields to the `wc_orders` table and its related tables.
  */

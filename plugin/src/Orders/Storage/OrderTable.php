@@ -5,6 +5,7 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Orders\Storage;
 
 use Automattic\WooCommerce\Utilities\OrderUtil;
+use Tillside\Connect\Database\Sql;
 
 /**
  * Holds an SQL expression for each order field, so that a query is written once for HPOS and posts storage:

@@ -2,10 +2,10 @@
 
 declare( strict_types=1 );
 
-namespace Tillside\Connect\Orders\Storage;
+namespace Tillside\Connect\Database;
 
 /**
- * Builds the fragments through which values enter an order query.
+ * Builds the fragments through which values enter a query.
  */
 final class Sql {
 
