@@ -31,7 +31,10 @@ function capture_notices(): void {
 				$messages[] = $last_error['message'];
 			}
 			foreach ( $GLOBALS['EZSQL_ERROR'] ?? array() as $database_error ) {
-				$messages[] = "{$database_error['error_str']} in {$database_error['query']}";
+				// dbDelta() detects a missing table by letting DESCRIBE fail.
+				if ( 0 !== strpos( $database_error['query'], 'DESCRIBE ' ) ) {
+					$messages[] = "{$database_error['error_str']} in {$database_error['query']}";
+				}
 			}
 
 			foreach ( $messages as $message ) {

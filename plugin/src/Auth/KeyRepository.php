@@ -45,8 +45,9 @@ final class KeyRepository {
 		}
 	}
 
-	public static function delete_key( int $key_id ): void {
-		Database::execute( 'DELETE FROM %i WHERE id = %d', array( self::get_table_name(), $key_id ) );
+	/** @return bool Whether the key existed. */
+	public static function delete_key( int $key_id ): bool {
+		return 1 === Database::execute( 'DELETE FROM %i WHERE id = %d', array( self::get_table_name(), $key_id ) );
 	}
 
 	private static function get_table_name(): string {
