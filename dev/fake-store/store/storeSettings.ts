@@ -15,7 +15,7 @@ export interface StoreSettings {
   customOrderStatuses: StoreInfo['orderStatuses'];
 }
 
-export const USD_FORMAT: CurrencyFormat = {
+const USD_FORMAT: CurrencyFormat = {
   code: 'USD',
   symbol: '$',
   position: 'left',
