@@ -1,0 +1,11 @@
+export interface SelectionOption<Value> {
+  value: Value;
+  label: string;
+}
+
+/** The props of a control that selects exactly one of `options`. */
+export interface SelectionProps<Value> {
+  options: readonly SelectionOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
