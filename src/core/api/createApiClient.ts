@@ -60,8 +60,6 @@ export function createApiClient({
     const headers = {
       'X-Tillside-Key': await loadConnectionKey(),
       'Idempotency-Key': idempotencyKey,
-      // Without this, axios labels React Native's FormData as URL-encoded, which OkHttp refuses.
-      ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
     };
     if (signal?.aborted) throw new ApiError('cancelled');
 
