@@ -1,0 +1,3 @@
+export function getCustomerDisplayName(customerName: string): string {
+  return customerName || 'Guest';
+}
