@@ -30,7 +30,7 @@ function generateItems(random: Random, { catalog }: StoreFixture): OrderFixture[
   );
   const entries = Array.from({ length: random.pickValue([1, 1, 1, 2, 2, 3]) }, () => {
     const product = random.pickValue(weightedProducts);
-    const { sku, regularPrice } = random.pickValue(
+    const { sku, regularPrice } = random.pickValue<Pick<typeof product, 'sku' | 'regularPrice'>>(
       product.variations.length > 0 ? product.variations : [product],
     );
     return [sku, Number(regularPrice) < 30 ? random.pickValue([1, 1, 1, 2, 2, 3]) : 1];

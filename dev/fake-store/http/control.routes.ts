@@ -16,7 +16,7 @@ export function createControlRoutes(registry: StoreRegistry): Hono {
       const store = registry.find(host);
       if (!store) return context.text(`No store has host "${host}".`, 404);
 
-      const faults = z.array(faultSchema).safeParse(await context.req.json());
+      const faults = z.array(faultSchema).safeParse(await context.req.json().catch(() => null));
       if (!faults.success) return context.text(z.prettifyError(faults.error), 400);
 
       store.faults.clear();
