@@ -73,10 +73,12 @@ final class AdminPage {
 			return;
 		}
 
-		$handlers = array(
-			SetupSection::CREATE_ACTION   => array( $setup_section, 'create_key' ),
-			KeyListSection::REVOKE_ACTION => array( KeyListSection::class, 'revoke_key' ),
-		);
+		if ( SetupSection::CREATE_ACTION === $submission['action'] ) {
+			$setup_section->create_key( $submission['fields'] );
+			return;
+		}
+
+		$handlers = array( KeyListSection::REVOKE_ACTION => array( KeyListSection::class, 'revoke_key' ) );
 		foreach ( $this->modules as $module ) {
 			$handlers += $module->get_admin_actions();
 		}

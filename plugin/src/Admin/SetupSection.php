@@ -23,7 +23,7 @@ final class SetupSection {
 	 *
 	 * @param array<mixed> $fields
 	 */
-	public function create_key( array $fields ): ?string {
+	public function create_key( array $fields ): void {
 		$name                 = is_string( $fields['key_name'] ?? null ) ? wp_check_invalid_utf8( $fields['key_name'] ) : '';
 		$this->submitted_name = Text::trim( normalize_whitespace( strtr( $name, "\r\n", '  ' ) ) );
 
@@ -35,8 +35,6 @@ final class SetupSection {
 		} else {
 			$this->new_secret = KeyRepository::create_key( get_current_user_id(), $this->submitted_name );
 		}
-
-		return null;
 	}
 
 	public function render(): void {

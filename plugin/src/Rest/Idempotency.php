@@ -51,9 +51,9 @@ final class Idempotency {
 					return $stored_result;
 				}
 
+				$this->delete_expired_results();
 				$result = $handler( $this->request, $this );
 				$this->record_result( $result );
-				$this->delete_expired_results();
 
 				return $result;
 			}
@@ -99,11 +99,13 @@ final class Idempotency {
 		return $result;
 	}
 
+	/** A DELETE locks the range that it scans, so it runs only when a plain read finds work for it. */
 	private function delete_expired_results(): void {
-		Database::execute(
-			'DELETE FROM %i WHERE created_at_gmt < %s',
-			array( Schema::get_table_name( self::TABLE ), self::get_expiry_cutoff() )
-		);
+		$parameters = array( Schema::get_table_name( self::TABLE ), self::get_expiry_cutoff() );
+
+		if ( null !== Database::get_value( 'SELECT 1 FROM %i WHERE created_at_gmt < %s LIMIT 1', $parameters ) ) {
+			Database::execute( 'DELETE FROM %i WHERE created_at_gmt < %s', $parameters );
+		}
 	}
 
 	private static function get_expiry_cutoff(): string {

@@ -17,7 +17,7 @@ final class Route {
 
 	public string $method;
 
-	/** The path as a regular expression. */
+	/** @var non-falsy-string The path as a regular expression. */
 	public string $pattern;
 
 	public Closure $handler;
@@ -26,14 +26,14 @@ final class Route {
 	public array $arguments;
 
 	/**
-	 * @param string          $path      A `{name}` segment declares a positive integer argument.
+	 * @param string          $path      A `{name}` segment declares an integer argument.
 	 * @param ArgumentSchemas $arguments
 	 */
 	private function __construct( string $method, string $path, callable $handler, array $arguments ) {
 		preg_match_all( '/\{(\w+)\}/', $path, $matches );
 
 		$this->method    = $method;
-		$this->pattern   = (string) preg_replace( '/\{(\w+)\}/', '(?P<$1>\d+)', $path );
+		$this->pattern   = '/' . preg_replace( '/\{(\w+)\}/', '(?P<$1>\d+)', ltrim( $path, '/' ) );
 		$this->handler   = Closure::fromCallable( $handler );
 		$this->arguments = $arguments + array_fill_keys( $matches[1], array( 'type' => 'integer' ) );
 	}
