@@ -1,4 +1,3 @@
 export { FakeStore } from './FakeStore';
 export type { Fault } from './faults/fault.schema';
 export { startFakeServer, type FakeServer } from './startFakeServer';
-export { TEST_CONNECTION_KEY } from './store/storeSettings';

@@ -1,6 +1,6 @@
 import type { CurrencyFormat, StoreInfo } from '../../../src/core/api/storeInfo.schema';
 
-export const TEST_CONNECTION_KEY = 'tsk_test_0000000000000000000000000000Ab12';
+const TEST_CONNECTION_KEY = 'tsk_test_0000000000000000000000000000Ab12';
 
 export interface StoreSettings {
   storeName: string;

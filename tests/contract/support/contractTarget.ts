@@ -10,7 +10,7 @@ export interface ContractSettings {
   hasCustomOrderStatus?: boolean;
 }
 
-export interface ContractMail {
+interface ContractMail {
   to: string;
   subject: string;
   body: string;
