@@ -1,0 +1,83 @@
+:root {
+  --inset-top: 47px;
+  --inset-bottom: 34px;
+  color-scheme: light dark;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+#startup-error {
+  padding: var(--inset-top) 16px;
+  overflow-wrap: anywhere;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-safe-area-context measures env(safe-area-inset-*), which a page cannot set. */
+body > div[style*='safe-area-inset'] {
+  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+}
+
+/* The blend mode keeps the system bars legible on any screen; StatusBar does nothing on the web. */
+.status-bar,
+.home-indicator {
+  position: fixed;
+  z-index: 10000;
+  color: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  height: var(--inset-top);
+  padding: 0 9%;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  font: 15px Inter-SemiBold;
+}
+
+.status-bar::before {
+  content: '9:41';
+}
+
+.home-indicator {
+  inset: auto 33% 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: currentColor;
+}
+
+/* The smallest phones have a short status bar and a physical home button. */
+@media (max-width: 359px) {
+  :root {
+    --inset-top: 20px;
+    --inset-bottom: 0px;
+  }
+
+  .status-bar {
+    font-size: 12px;
+  }
+
+  .home-indicator {
+    display: none;
+  }
+}
