@@ -9,22 +9,26 @@ import { ErrorBanner } from './ErrorBanner';
 
 /** The HTTP warning, and the offline label or failed refresh of a query that has data to show. */
 export function ConnectionBanners({ query }: { query: Query<unknown> }): ReactElement {
-  const isOffline = useIsOffline();
-  const { fetchedAt, error, isFetching, retry } = query;
-
   return (
     <>
       <HttpBanner />
-      {fetchedAt !== undefined && isOffline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          title={`Offline — showing data from ${formatFetchTime(fetchedAt)}`}
-          action={{ label: isFetching ? 'Trying…' : 'Retry', onPress: retry }}
-        />
-      )}
-      {fetchedAt !== undefined && !isOffline && <ErrorBanner error={error} onRetry={retry} />}
+      {query.data !== undefined && <RefreshBanner query={query} />}
     </>
+  );
+}
+
+function RefreshBanner({ query }: { query: Query<unknown> }): ReactElement {
+  const isOffline = useIsOffline();
+  const { fetchedAt, error, isFetching, retry } = query;
+  if (!isOffline || fetchedAt === undefined) return <ErrorBanner error={error} onRetry={retry} />;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-offline-outline"
+      title={`Offline — showing data from ${formatFetchTime(fetchedAt)}`}
+      action={{ label: isFetching ? 'Trying…' : 'Retry', onPress: retry }}
+    />
   );
 }
 

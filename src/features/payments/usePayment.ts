@@ -1,0 +1,14 @@
+import { useCachedQuery, type Query } from '../../core/cache/useCachedQuery';
+import { paymentsCacheKeys } from './payments.cacheKeys';
+import type { Payment } from './payments.schema';
+import { getPayment } from './payments.service';
+
+/** A list row holds the whole payment, so `listedPayment` stands in until the response arrives. */
+export function usePayment(paymentId: string, listedPayment?: Payment): Query<Payment> {
+  const query = useCachedQuery(paymentsCacheKeys.detail(paymentId), (client, signal) =>
+    getPayment(client, paymentId, signal),
+  );
+
+  if (query.data !== undefined || query.error?.kind === 'notFound') return query;
+  return { ...query, data: listedPayment };
+}
