@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions: { executablePath: findChromiumPath() },
+    locale: 'en-US',
     viewport: { width: 1280, height: 920 },
     screenshot: 'only-on-failure',
   },

@@ -22,6 +22,15 @@ test('goBack closes an open dialog and keeps the screen', async () => {
   expect(screen.getByRole('button', { name: 'Disconnect store' })).toBeOnTheScreen();
 });
 
+test('a dialog reports its dismissal, so the confirmed action runs', async () => {
+  const { user } = await renderApp({ routes: [{ name: 'Settings' }] });
+  await user.press(screen.getByRole('button', { name: 'Disconnect store' }));
+
+  await user.press(screen.getByRole('button', { name: 'Disconnect' }));
+
+  expect(await screen.findByLabelText('Store address')).toBeOnTheScreen();
+});
+
 test('goBack leaves the screen when no dialog is open', async () => {
   await renderApp({ routes: [{ name: 'Settings' }] });
 
