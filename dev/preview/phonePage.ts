@@ -32,7 +32,7 @@ export async function waitForAppMount(phone: Page | Frame): Promise<void> {
 
 export function setPhoneOffline(phone: Page | Frame, isOffline: boolean): Promise<void> {
   return phone.evaluate(
-    isConnected => window.fakePlatformServices?.networkStatus.setConnected(isConnected),
+    isConnected => window.phone?.platform.networkStatus.setConnected(isConnected),
     !isOffline,
   );
 }

@@ -1,19 +1,16 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { buildPhonePath } from '../preview/phoneLaunchOptions';
+import { setPhoneOffline, waitForAppMount } from '../preview/phonePage';
 import { PHONE_HEIGHT_BY_WIDTH, type PhoneWidth } from '../preview/phoneSizes';
-import { collectPageErrors, setPhoneOffline, waitForAppMount } from '../preview/phonePage';
-import type { PreviewServer } from '../preview/server/startPreviewServer';
+import type { Phone } from './openPhone';
 import type { Scenario } from './scenario';
-import { trackRequests } from './trackRequests';
 
 const MAX_SCREENSHOT_COUNT = 4;
 
 export type Theme = 'light' | 'dark';
 
 export interface CaptureOptions {
-  browserContext: BrowserContext;
-  server: PreviewServer;
+  phone: Phone;
   themes: Theme[];
   width: PhoneWidth;
 }
@@ -35,7 +32,8 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return png;
 }
 
-async function runScenario(scenario: Scenario, page: Page, server: PreviewServer): Promise<void> {
+async function runScenario(scenario: Scenario, phone: Phone): Promise<void> {
+  const { page, server, waitForRequests } = phone;
   const { savedStoreNames = ['main'], isOffline, isCameraDenied } = scenario;
   server.resetDemoStores();
   const store = server.getDemoStore(savedStoreNames[0] ?? 'main');
@@ -43,9 +41,8 @@ async function runScenario(scenario: Scenario, page: Page, server: PreviewServer
   scenario.faults?.forEach(fault => store.faults.add(fault));
   const routes = typeof scenario.routes === 'function' ? scenario.routes(store) : scenario.routes;
 
-  const waitForRequests = trackRequests(page);
-  const phonePath = buildPhonePath({ savedStoreNames, isOffline, isCameraDenied, routes });
-  await page.goto(server.origin + phonePath, { waitUntil: 'commit' });
+  const launchOptions = { savedStoreNames, isOffline, isCameraDenied, routes };
+  await page.evaluate(options => window.phone?.launchApp(options), launchOptions);
   await waitForAppMount(page);
   await waitForRequests();
 
@@ -61,19 +58,18 @@ async function runScenario(scenario: Scenario, page: Page, server: PreviewServer
 /** Runs the scenario once, and captures its final state in each theme. */
 export async function captureScenario(
   scenario: Scenario,
-  { browserContext, server, themes, width }: CaptureOptions,
+  { phone, themes, width }: CaptureOptions,
 ): Promise<CaptureResult> {
-  const page = await browserContext.newPage();
-  const errors = collectPageErrors(page);
+  const { page, errors } = phone;
   await page.setViewportSize({ width, height: scenario.height ?? PHONE_HEIGHT_BY_WIDTH[width] });
   await page.emulateMedia({ colorScheme: themes[0] });
-  await runScenario(scenario, page, server).catch((error: Error) => errors.push(error.message));
+  await runScenario(scenario, phone).catch((error: Error) => errors.push(error.message));
 
   const images = [];
   for (const theme of themes) {
     await page.emulateMedia({ colorScheme: theme });
     images.push({ theme, png: await takeStableScreenshot(page) });
   }
-  await page.close();
-  return { images, errors };
+  await page.evaluate(() => window.phone?.quitApp());
+  return { images, errors: errors.splice(0) };
 }

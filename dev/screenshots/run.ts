@@ -6,11 +6,11 @@ import { findChromiumPath } from '../preview/findChromiumPath';
 import { startPreviewServer } from '../preview/server/startPreviewServer';
 import { captureScenario, type CaptureOptions, type Theme } from './captureScenario';
 import { loadScenarios, type FeatureScenarios } from './loadScenarios';
+import { openPhone } from './openPhone';
 import { parseOptions, USAGE } from './parseOptions';
 import { writeContactSheets, type LabelledImage } from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
-const STEP_TIMEOUT_MS = 20_000;
 
 /** Writes a PNG for each scenario and theme, then the contact sheets of each theme. */
 async function captureFeature(
@@ -54,16 +54,11 @@ async function captureScreenshots(): Promise<void> {
 
   const server = await startPreviewServer();
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
-  const browserContext = await browser.newContext({
-    deviceScaleFactor: 2,
-    locale: 'en-US',
-    reducedMotion: 'reduce',
-  });
-  browserContext.setDefaultTimeout(STEP_TIMEOUT_MS);
+  const phone = await openPhone(browser, server);
 
   for (const feature of features) {
     for (const width of widths) {
-      await captureFeature(browser, feature, { browserContext, server, themes, width });
+      await captureFeature(browser, feature, { phone, themes, width });
     }
   }
   await Promise.all([browser.close(), server.close()]);

@@ -28,8 +28,10 @@ export function trackRequests(page: Page): () => Promise<void> {
     let requiredIdleMs;
     do {
       await sleep(50);
-      // A round trip to the page, which returns only after it has finished rendering.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      // Returns only when the page has no rendering work left, which could start a request.
+      await page.evaluate(
+        () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 1_000 })),
+      );
       requiredIdleMs = pendingRequests.size > 0 ? HELD_DURATION_MS : IDLE_DURATION_MS;
     } while (Date.now() - lastActivityTime < requiredIdleMs);
   };

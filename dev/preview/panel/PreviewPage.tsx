@@ -23,7 +23,7 @@ export function PreviewPage(): ReactElement {
 
   /** Does nothing while the phone is loading. */
   function updatePlatform(update: (platform: FakePlatformServices) => void): void {
-    const platform = phoneRef.current?.contentWindow?.fakePlatformServices;
+    const platform = phoneRef.current?.contentWindow?.phone?.platform;
     if (platform) update(platform);
   }
 

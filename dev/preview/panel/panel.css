@@ -56,7 +56,6 @@ main {
   display: block;
   border: 0;
   border-radius: 47px;
-  background: var(--card);
 }
 
 .phone::after {

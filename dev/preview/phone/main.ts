@@ -2,6 +2,8 @@ import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { LoadSkiaWeb } from 'react-native-skia/lib/module/web';
 
+import { parsePhoneLaunchOptions } from '../phoneLaunchOptions';
+
 const fontUrlByPath = {
   ...import.meta.glob<string>('../../../src/assets/fonts/*.ttf', {
     eager: true,
@@ -23,8 +25,8 @@ async function startPhone(): Promise<void> {
     ...Object.entries(fontUrlByPath).map(([path, url]) => loadFont(path, url)),
   ]);
   // react-native-skia reads the CanvasKit global when it is imported.
-  const { mountApp } = await import('./mountApp');
-  await mountApp();
+  const { launchApp } = await import('./launchApp');
+  await launchApp(parsePhoneLaunchOptions(location.search));
 }
 
 function showStartupError(error: unknown): void {

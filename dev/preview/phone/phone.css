@@ -14,9 +14,12 @@ body,
 
 #root {
   display: flex;
+  background: Canvas;
 }
 
 #startup-error {
+  margin: 0;
+  background: Canvas;
   padding: var(--inset-top) 16px;
   overflow-wrap: anywhere;
 }
