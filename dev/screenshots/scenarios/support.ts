@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import type { StackRoute } from '../../fake-platform/createNavigationState';
+import type { FakeStore } from '../../fake-store';
+import { createListStateScenarios, createLoadStateScenarios } from '../createStateScenarios';
+import type { Scenario } from '../scenario';
+
+const listRoutes: StackRoute[] = [{ name: 'SupportList' }];
+
+const REPLY_ROUTE = 'POST /tickets/:id/messages';
+const STATUS_ROUTE = 'POST /tickets/:id/status';
+
+function createThreadRoutes(store: FakeStore): StackRoute[] {
+  return [...listRoutes, { name: 'TicketThread', params: { ticketId: store.tickets[0]!.id } }];
+}
+
+function createThreadScenario(name: string, options: Partial<Scenario>): Scenario {
+  return { name: `thread-${name}`, routes: createThreadRoutes, ...options };
+}
+
+function fillReply(page: Page, text: string): Promise<void> {
+  return page.getByRole('textbox', { name: 'Reply' }).fill(text);
+}
+
+async function sendReply({ page }: { page: Page }): Promise<void> {
+  await fillReply(page, 'Shipped today');
+  await page.getByRole('button', { name: 'Send' }).click();
+}
+
+function closeTicket({ page }: { page: Page }): Promise<void> {
+  return page.getByRole('button', { name: 'Close ticket' }).click();
+}
+
+function add500Messages(store: FakeStore): void {
+  for (let number = 1; number <= 500; number++) {
+    store.addTicketMessage(store.tickets[0]!, {
+      author: number % 2 === 0 ? 'customer' : 'store',
+      body: `Message ${number}.${' Is there any news about the parcel?'.repeat(number % 3)}`,
+    });
+  }
+}
+
+export const scenarios: Scenario[] = [
+  ...createListStateScenarios({ name: 'list', routes: listRoutes }),
+  {
+    name: 'list-closed',
+    routes: listRoutes,
+    runSteps: ({ page }) => page.getByRole('tab', { name: 'Closed' }).click(),
+  },
+  {
+    name: 'list-not-sent',
+    routes: createThreadRoutes,
+    faults: [{ kind: 'serverError', route: REPLY_ROUTE }],
+    runSteps: async ({ page }) => {
+      await sendReply({ page });
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+  },
+  ...createLoadStateScenarios({ name: 'thread', routes: createThreadRoutes }),
+  createThreadScenario('500-messages', { prepareStore: add500Messages }),
+  createThreadScenario('sending', {
+    faults: [{ kind: 'hold', route: REPLY_ROUTE }],
+    runSteps: sendReply,
+  }),
+  createThreadScenario('sent', { runSteps: sendReply }),
+  createThreadScenario('not-sent', {
+    faults: [{ kind: 'serverError', route: REPLY_ROUTE }],
+    runSteps: sendReply,
+  }),
+  createThreadScenario('reply-too-long', {
+    runSteps: ({ page }) => fillReply(page, 'Thank you for your patience. '.repeat(175)),
+  }),
+  createThreadScenario('closing', {
+    faults: [{ kind: 'hold', route: STATUS_ROUTE }],
+    runSteps: closeTicket,
+  }),
+  createThreadScenario('closed', { runSteps: closeTicket }),
+  createThreadScenario('close-failed', {
+    faults: [{ kind: 'keyRejected', route: STATUS_ROUTE }],
+    runSteps: closeTicket,
+  }),
+];
