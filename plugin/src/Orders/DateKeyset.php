@@ -18,6 +18,11 @@ final class DateKeyset {
 		$this->last_sort_values = Cursor::decode( $cursor, array( Cursor::DATETIME, Cursor::INTEGER ) );
 	}
 
+	/** Returns the Unix timestamp of the previous page's last row, or null for the first page. */
+	public function get_last_timestamp(): ?int {
+		return null === $this->last_sort_values ? null : (int) strtotime( "{$this->last_sort_values[0]} UTC" );
+	}
+
 	/** Returns a query for the `created_at` and `id` of the next Page::QUERY_LIMIT rows that meet $condition. */
 	public function get_query( string $table, string $date_column, string $id_column, string $condition ): string {
 		if ( null !== $this->last_sort_values ) {

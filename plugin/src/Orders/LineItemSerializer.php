@@ -20,7 +20,7 @@ final class LineItemSerializer {
 	/** @return list<array<string, mixed>> */
 	public static function serialize_line_items( WC_Order $order ): array {
 		$items               = self::get_items( $order );
-		$products            = self::serialize_products( $items );
+		$products            = self::serialize_products( $items, self::get_products( $items ) );
 		$refunded_quantities = self::get_refunded_quantities( $order );
 
 		$line_items = array();
@@ -62,10 +62,21 @@ final class LineItemSerializer {
 	/**
 	 * @template Key of array-key
 	 * @param array<Key, WC_Order_Item_Product> $items
+	 * @return array<Key, WC_Product> Without the keys of the items whose product has been deleted.
+	 */
+	public static function get_products( array $items ): array {
+		$products = array_map( static fn( WC_Order_Item_Product $item ) => $item->get_product(), $items );
+
+		return array_filter( $products, static fn( $product ): bool => $product instanceof WC_Product );
+	}
+
+	/**
+	 * @template Key of array-key
+	 * @param array<Key, WC_Order_Item_Product> $items
+	 * @param array<Key, WC_Product>            $products The result of get_products().
 	 * @return array<Key, array{productId: int, variationId: int|null, name: string, sku: string|null, thumbnailUrl: string|null}>
 	 */
-	public static function serialize_products( array $items ): array {
-		$products       = array_filter( array_map( static fn( WC_Order_Item_Product $item ) => $item->get_product(), $items ), static fn( $product ): bool => $product instanceof WC_Product );
+	public static function serialize_products( array $items, array $products ): array {
 		$thumbnail_urls = Thumbnails::get_urls( array_map( static fn( WC_Product $product ) => $product->get_image_id(), $products ) );
 
 		$serialized_products = array();

@@ -7,33 +7,33 @@ namespace Tillside\Connect\Orders;
 use Tillside\Connect\Format\SearchTerms;
 
 /**
- * Interprets search text as an order number and as terms of a customer's name or email.
+ * Interprets search text as an order number, an email address and the terms of a name.
  */
 final class OrderSearch {
 
 	/** @var list<list<string>> */
 	private array $terms;
 
-	private string $number;
+	private string $text;
 
 	public function __construct( string $text ) {
 		// The first spelling of a term is the term as typed, without the invisible characters of pasted text.
-		$this->terms  = SearchTerms::parse( $text );
-		$this->number = ltrim( implode( ' ', array_column( $this->terms, 0 ) ), '# ' );
+		$this->terms = SearchTerms::parse( $text );
+		$this->text  = ltrim( implode( ' ', array_column( $this->terms, 0 ) ), '# ' );
 	}
 
 	/**
 	 * Returns whether the text has nothing to search for. A lone `#` is an order number that is still being typed.
 	 */
 	public function is_empty(): bool {
-		return '' === $this->number;
+		return '' === $this->text;
 	}
 
 	/**
-	 * Returns the text as an order number, without a leading `#`.
+	 * Returns the text with single spaces and without a leading `#`.
 	 */
-	public function get_number(): string {
-		return $this->number;
+	public function get_text(): string {
+		return $this->text;
 	}
 
 	/**
@@ -41,14 +41,26 @@ final class OrderSearch {
 	 * around the order id or a sequence value.
 	 */
 	public function get_serial_number(): ?int {
-		return 1 === preg_match( '/([0-9]+)[^0-9]*$/', $this->number, $matches ) ? (int) $matches[1] : null;
+		return 1 === preg_match( '/([0-9]+)[^0-9]*$/', $this->text, $matches ) ? (int) $matches[1] : null;
 	}
 
 	/**
 	 * Returns whether the text names the order, by its number or by its id.
 	 */
 	public function matches_order( int $order_id, string $order_number ): bool {
-		return (string) $order_id === $this->number || 0 === strcasecmp( ltrim( $order_number, '#' ), $this->number );
+		return (string) $order_id === $this->text || 0 === strcasecmp( ltrim( $order_number, '#' ), $this->text );
+	}
+
+	/**
+	 * Returns the email address that the text holds, as in "Mara Quill <mara@example.com>", or null without an `@`.
+	 * The address can be incomplete.
+	 */
+	public function get_email(): ?string {
+		return 1 === preg_match( '/[^\s<>:"(]*@[^\s<>")]*/u', $this->text, $matches ) ? str_replace( '’', "'", $matches[0] ) : null;
+	}
+
+	public function can_be_name(): bool {
+		return 1 === preg_match( '/\D/', $this->text );
 	}
 
 	/** @return list<list<string>> Each term's spellings. */

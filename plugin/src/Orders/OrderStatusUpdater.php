@@ -37,7 +37,8 @@ final class OrderStatusUpdater {
 				WC()->payment_gateways();
 
 				$order = OrderRepository::get_order( $record );
-				if ( null !== $tracking && ! $record->is_locked() && ! $tracking->is_saved_on( $order ) ) {
+				if ( null !== $tracking && ! $tracking->is_saved_on( $order ) ) {
+					OrderGuard::assert_unlocked( $record );
 					self::save_tracking( $order, $tracking );
 				}
 				if ( ! $is_repeat ) {

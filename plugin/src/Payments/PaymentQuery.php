@@ -6,6 +6,7 @@ namespace Tillside\Connect\Payments;
 
 use Tillside\Connect\Database\Database;
 use Tillside\Connect\Orders\DateKeyset;
+use Tillside\Connect\Orders\OrderPageQuery;
 use Tillside\Connect\Orders\Storage\OrderTable;
 use Tillside\Connect\Store\Period;
 
@@ -24,7 +25,7 @@ final class PaymentQuery {
 			$condition .= ' AND ' . $orders->get_created_range_condition( $period->get_start()->getTimestamp(), $period->get_end()->getTimestamp() );
 		}
 
-		return Database::get_rows( $keyset->get_query( $orders->table, $orders->created_at, $orders->id, $condition ) );
+		return OrderPageQuery::find_newest( $orders, $condition, $keyset );
 	}
 
 	public static function count_pending(): int {

@@ -35,7 +35,12 @@ final class PaymentStatusSql {
 		}
 
 		$possible_statuses = array_filter( $order_statuses, static fn( string $order_status ): bool => PaymentStatus::is_possible( $status, $order_status ) );
+		$condition         = $orders->get_status_condition( $possible_statuses );
+		if ( PaymentStatus::REFUNDED === $status ) {
+			// Any order status can be refunded, but few orders are. This test spares the others the subqueries of the rule.
+			$condition .= " AND ({$orders->get_status_condition( array( 'refunded' ) )} OR {$orders->refunded_total} > 0)";
+		}
 
-		return "{$orders->get_status_condition( $possible_statuses )} AND {$expression} = '{$status}'";
+		return "{$condition} AND {$expression} = '{$status}'";
 	}
 }

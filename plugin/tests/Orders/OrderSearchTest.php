@@ -41,6 +41,15 @@ final class OrderSearchTest extends TestCase {
 		$this->assertSame( 57, ( new OrderSearch( '2027-0057-EU' ) )->get_serial_number() );
 	}
 
+	/**
+	 * @testWith [" o'neil@example.com "]
+	 *           ["Mara O’Neil <o’neil@example.com>"]
+	 *           ["mailto:o'neil@example.com"]
+	 */
+	public function test_extracts_a_pasted_email( $text ) {
+		$this->assertSame( "o'neil@example.com", ( new OrderSearch( $text ) )->get_email() );
+	}
+
 	public function test_has_no_serial_number_without_digits() {
 		$this->assertNull( ( new OrderSearch( 'Mara' ) )->get_serial_number() );
 	}

@@ -12,6 +12,8 @@ use Tillside\Connect\Database\Sql;
  *
  *     "SELECT {$orders->id}, {$orders->total} FROM {$orders->table} WHERE {$orders->is_order}"
  *
+ * A match query has the one column `order_id`, in which an id can repeat.
+ *
  * The table also holds refunds, drafts and trash. No expression contains a `%`, so each can be part of a prepared query.
  */
 abstract class OrderTable {
@@ -102,10 +104,16 @@ abstract class OrderTable {
 	abstract public function get_meta_match_query( array $keys, array $values ): string;
 
 	/**
-	 * Returns a query for the ids of the orders whose billing name and email, or whose shipping name, contain every term.
-	 * An id can occur twice.
+	 * Returns a query for the ids of the orders whose billing name, or whose shipping name, contains every term.
 	 *
 	 * @param string[][] $terms For each term, its alternative spellings.
 	 */
-	abstract public function get_customer_match_query( array $terms ): string;
+	abstract public function get_name_match_query( array $terms ): string;
+
+	/**
+	 * Returns a query for the ids of the orders whose billing email matches a pattern.
+	 *
+	 * @param string $pattern A LIKE pattern, which this method quotes.
+	 */
+	abstract public function get_email_match_query( string $pattern ): string;
 }

@@ -12,8 +12,9 @@ use WC_Order;
 final class Tracking {
 
 	public const ARGUMENT = array(
-		'type'       => array( 'object', 'null' ),
-		'properties' => array(
+		'type'                 => array( 'object', 'null' ),
+		'additionalProperties' => false,
+		'properties'           => array(
 			'carrier' => array(
 				'type'      => 'string',
 				'maxLength' => 100,
