@@ -14,6 +14,7 @@ import { serializeOrder } from './order.serializer';
 import { getStatusLabel } from './orderStatuses';
 
 const KEY_OWNER_NAME = 'Store owner';
+const KEY_NAME = 'Phone';
 
 function sendCustomerMail(
   store: FakeStore,
@@ -25,12 +26,17 @@ function sendCustomerMail(
 }
 
 function formatTracking({ carrier, number, url }: Tracking): string {
-  return ['Tracking:', carrier, number, url].filter(Boolean).join(' ');
+  const lines = [
+    carrier && `Carrier: ${carrier}`,
+    number && `Tracking number: ${number}`,
+    url && `Tracking link: ${url}`,
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 function assertUnlocked(store: FakeStore, order: OrderRecord): void {
   if (order.status === 'cancelled' || order.status === 'refunded') {
-    const message = `This order is ${order.status} and can no longer be changed.`;
+    const message = `This order is marked ${getStatusLabel(store, order.status)} and can no longer be changed.`;
     throw new RestError(409, 'tillside_order_locked', message, {
       currentRecord: serializeOrder(store, order),
     });
@@ -38,13 +44,14 @@ function assertUnlocked(store: FakeStore, order: OrderRecord): void {
 }
 
 function saveTracking(store: FakeStore, order: OrderRecord, tracking?: Tracking): void {
-  if (!tracking || isDeepStrictEqual(tracking, order.tracking)) return;
+  if (!tracking || formatTracking(tracking) === '' || isDeepStrictEqual(tracking, order.tracking))
+    return;
   assertUnlocked(store, order);
   order.tracking = tracking;
   store.addOrderNote(order, { body: formatTracking(tracking), authorName: KEY_OWNER_NAME });
 }
 
-function synchronizeStock(store: FakeStore, order: OrderRecord): void {
+export function synchronizeStock(store: FakeStore, order: OrderRecord): void {
   const shouldBeReduced = order.status !== 'cancelled';
   if (order.isStockReduced === shouldBeReduced) return;
 
@@ -82,7 +89,8 @@ export function changeOrderStatus(
   }
   assertUnlocked(store, order);
   if (expectedStatus !== previousStatus) {
-    throw createConflictError('The order has changed in the store.', serializeOrder(store, order));
+    const message = `This order was changed in the store and is now marked ${getStatusLabel(store, previousStatus)}.`;
+    throw createConflictError(message, serializeOrder(store, order));
   }
 
   saveTracking(store, order, tracking);
@@ -90,7 +98,7 @@ export function changeOrderStatus(
   order.hasPaidDate ||= isPaidStatus(status, order.paymentMethodId);
   synchronizeStock(store, order);
   store.addOrderNote(order, {
-    body: `Order status changed from ${getStatusLabel(store, previousStatus)} to ${getStatusLabel(store, status)}.`,
+    body: `Changed in Tillside with the key “${KEY_NAME}”. Order status changed from ${getStatusLabel(store, previousStatus)} to ${getStatusLabel(store, status)}.`,
     authorName: KEY_OWNER_NAME,
   });
   sendStatusMail(store, order, previousStatus);

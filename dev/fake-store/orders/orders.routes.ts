@@ -13,12 +13,20 @@ import {
   parseQuery,
   searchSchema,
 } from '../http/validation';
-import { matchesSearch } from '../shared/search';
 import type { OrderRecord } from './order.record';
 import { serializeOrder, serializeOrderNote, serializeOrderSummary } from './order.serializer';
+import { findOrders } from './orderSearch';
 import { listOrderStatuses } from './orderStatuses';
 import { changeOrderStatus, createOrderNote } from './orderUpdates';
 import { createPickList } from './pickList';
+
+const trackingUrlSchema = createTextSchema(2000)
+  .regex(
+    /^(https?:\/\/[^\s<>"/?#\\][^\s<>"]*)?$/i,
+    'The tracking link must be a web address that starts with https:// or http://.',
+  )
+  .nullable()
+  .transform(url => url || null);
 
 const statusChangeSchema = z.object({
   status: selectableOrderStatusSchema,
@@ -27,7 +35,7 @@ const statusChangeSchema = z.object({
     .object({
       carrier: createTextSchema(100),
       number: createTextSchema(100),
-      url: z.url({ protocol: /^https?$/, error: 'Enter an http or https link.' }).nullable(),
+      url: trackingUrlSchema,
     })
     .optional(),
 });
@@ -38,23 +46,15 @@ function requireOrder(context: ApiContext, id: string): OrderRecord {
   return requireRecord(context.env.store.orders, id, 'order');
 }
 
-function matchesOrderSearch({ number, customer }: OrderRecord, search: string): boolean {
-  const isNumberMatch = number.toLowerCase() === search.replace(/^#\s*/, '').toLowerCase();
-  return isNumberMatch || matchesSearch(search, [customer.name, customer.email]);
-}
-
 export const orderRoutes = new Hono<ApiEnv>()
   .get('/orders', context => {
     const { store } = context.env;
     const statusSchema = z.enum(listOrderStatuses(store).map(({ slug }) => slug));
-    const { status, search } = parseQuery(
+    const query = parseQuery(
       context,
       z.object({ status: statusSchema.optional(), search: searchSchema }),
     );
-    const orders = store.orders.filter(
-      order => (!status || order.status === status) && matchesOrderSearch(order, search),
-    );
-    return respondWithPage(context, orders, {
+    return respondWithPage(context, findOrders(store.orders, query), {
       getSortKey: getCreationSortKey,
       serialize: order => serializeOrderSummary(store, order),
     });

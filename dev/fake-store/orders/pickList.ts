@@ -43,6 +43,10 @@ function serializeItem(store: FakeStore, lines: NonEmptyArray<PickLine>): PickLi
   };
 }
 
+function getSortText({ name, attributes }: PickListItem): string {
+  return [name, ...attributes.map(attribute => attribute.value)].join(',');
+}
+
 export function createPickList(store: FakeStore): PickList {
   const processingOrders = store.orders
     .filter(order => order.status === 'processing')
@@ -55,6 +59,6 @@ export function createPickList(store: FakeStore): PickList {
     totalOrderCount: processingOrders.length,
     items: groupBy(lines, getGroupKey)
       .map(group => serializeItem(store, group))
-      .sort((a, b) => a.name.localeCompare(b.name) || (a.variationId ?? 0) - (b.variationId ?? 0)),
+      .sort((a, b) => getSortText(a).localeCompare(getSortText(b), 'en', { numeric: true })),
   };
 }
