@@ -36,11 +36,15 @@ final class MediaController {
 		}
 
 		// The content decides the extension, so no name can make the file executable.
-		$extension    = self::detect_image_extension( $file['tmp_name'] );
-		$base_name    = sanitize_file_name( mb_substr( pathinfo( $file['name'], PATHINFO_FILENAME ), 0, 50 ) );
-		$file['name'] = ( '' === $base_name ? 'photo' : $base_name ) . ".{$extension}";
+		$extension = self::detect_image_extension( $file['tmp_name'] );
+		$base_name = sanitize_file_name( mb_substr( pathinfo( $file['name'], PATHINFO_FILENAME ), 0, 50 ) );
 
-		$attachment_id = media_handle_sideload( $file );
+		$attachment_id = media_handle_sideload(
+			array(
+				'name'     => ( '' === $base_name ? 'photo' : $base_name ) . ".{$extension}",
+				'tmp_name' => $file['tmp_name'],
+			)
+		);
 		if ( is_wp_error( $attachment_id ) ) {
 			throw ApiException::for_invalid_field( 'file', wp_strip_all_tags( $attachment_id->get_error_message() ) );
 		}

@@ -5,8 +5,8 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Products;
 
 use Tillside\Connect\Database\Database;
+use Tillside\Connect\Database\Sql;
 use Tillside\Connect\Format\SearchTerms;
-use Tillside\Connect\Orders\Storage\Sql;
 use Tillside\Connect\Rest\Page;
 
 final class ProductListQuery {

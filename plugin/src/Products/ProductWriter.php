@@ -135,12 +135,14 @@ final class ProductWriter {
 	 * @param int|float $quantity_delta
 	 */
 	private static function save_with_quantity_delta( WC_Product $product, $quantity_delta ): void {
-		// SQL arithmetic leaves a NULL quantity NULL.
+		$operation = $quantity_delta < 0 ? 'decrease' : 'increase';
+		// SQL arithmetic leaves a NULL quantity NULL. The rules allow no removal from one.
 		if ( null === $product->get_stock_quantity( 'edit' ) ) {
-			wc_update_product_stock( $product, $quantity_delta, 'set' );
-		} else {
-			wc_update_product_stock( $product, abs( $quantity_delta ), $quantity_delta < 0 ? 'decrease' : 'increase' );
+			$operation = 'set';
 		}
+
+		// @phpstan-ignore argument.type (WooCommerce documents an integer and supports fractional stock.)
+		wc_update_product_stock( $product, abs( $quantity_delta ), $operation );
 	}
 
 	private static function reload( WC_Product $product ): WC_Product {

@@ -28,9 +28,10 @@ final class StockLevel {
 	/** @return int|float|null */
 	public static function get_quantity( WC_Product $product ) {
 		$source = self::get_source( $product );
-
 		// Only the `view` context has the parent's quantity.
-		return StockRules::UNTRACKED === $source ? null : $product->get_stock_quantity( StockRules::PARENT === $source ? 'view' : 'edit' );
+		$quantity = $product->get_stock_quantity( StockRules::PARENT === $source ? 'view' : 'edit' );
+
+		return StockRules::UNTRACKED === $source || null === $quantity ? null : wc_stock_amount( $quantity );
 	}
 
 	/** @return array<string, mixed> */

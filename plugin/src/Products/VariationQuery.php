@@ -5,7 +5,7 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Products;
 
 use Tillside\Connect\Database\Database;
-use Tillside\Connect\Orders\Storage\Sql;
+use Tillside\Connect\Database\Sql;
 use Tillside\Connect\Rest\Page;
 
 /** Reads variations with SQL, because loading a product's hundreds of variation objects is slow. */

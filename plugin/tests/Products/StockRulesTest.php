@@ -34,7 +34,9 @@ final class StockRulesTest extends TestCase {
 
 	/** @dataProvider provide_adjustments */
 	public function test_decides_whether_an_adjustment_is_allowed( string $source, ?int $quantity, int $quantity_delta, bool $is_allowed ): void {
-		self::assertSame( $is_allowed, null === StockRules::get_adjustment_error( $source, $quantity, $quantity_delta ) );
+		$error = StockRules::get_adjustment_error( $source, $quantity, $quantity_delta );
+
+		self::assertSame( $is_allowed, null === $error );
 	}
 
 	public function provide_adjustments(): array {
