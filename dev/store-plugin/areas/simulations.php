@@ -17,6 +17,7 @@ const SIMULATIONS = array(
 	'orderNumbering' => __NAMESPACE__ . '\simulate_order_numbering',
 	'securityPlugin' => __NAMESPACE__ . '\simulate_security_plugin',
 	'printedNotice'  => __NAMESPACE__ . '\simulate_printed_notice',
+	'crashingSave'   => __NAMESPACE__ . '\simulate_crashing_save',
 );
 
 function simulate_custom_status(): void {
@@ -61,6 +62,11 @@ function simulate_printed_notice(): void {
 	foreach ( array( 'plugins_loaded', 'init', 'rest_api_init', 'set_current_user', 'shutdown' ) as $hook_name ) {
 		add_action( $hook_name, $print_notice );
 	}
+}
+
+/** Like a fatal error, wp_die() runs no `catch` or `finally` block. */
+function simulate_crashing_save(): void {
+	add_action( 'woocommerce_before_product_object_save', static fn() => wp_die( 'Simulated crash.', '', 500 ) );
 }
 
 /** @return array<string, bool> */

@@ -40,9 +40,9 @@ final class PeriodTest extends TestCase {
 	}
 
 	public function test_a_day_whose_midnight_is_skipped_starts_at_its_first_instant(): void {
-		$period = $this->create_period( 'today', '2022-09-11T15:00:00Z', 'America/Santiago' );
+		$period = $this->create_period( 'today', '2019-09-08T15:00:00Z', 'America/Santiago' );
 
-		$this->assertSame( '2022-09-11T01:00:00-03:00', $period->get_start()->format( DATE_ATOM ) );
+		$this->assertSame( '2019-09-08T01:00:00-03:00', $period->get_start()->format( DATE_ATOM ) );
 	}
 
 	public function test_day_boundaries_stay_at_midnight_across_a_clock_change(): void {

@@ -3,6 +3,7 @@ import { logIn } from '../support/logIn';
 import { requestPlugin } from '../support/pluginRequests';
 import {
   createKey,
+  createRestUrl,
   createStoreUrl,
   createUser,
   setOptions,
@@ -78,6 +79,14 @@ test('a created and copied key connects', async ({ page }) => {
   await page.getByRole('button', { name: 'Copy key' }).click();
 
   expect(await getStatusCode(await readClipboard(page))).toBe(200);
+});
+
+test('a key works beside a login cookie', async ({ page }) => {
+  const headers = { 'X-Tillside-Key': (await createKey()).key };
+
+  const response = await page.request.get(createRestUrl('/tillside/v1/status'), { headers });
+
+  expect(response.status()).toBe(200);
 });
 
 test('a key is shown only once', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { requestPlugin } from '../support/pluginRequests';
-import { createKey, requestAsAdministrator } from '../support/testStore';
+import { createKey, requestAsAdministrator, setSimulations } from '../support/testStore';
 
 let key: string;
 let productId: number;
@@ -66,6 +66,15 @@ test('a refused request does not consume its key', async () => {
   await adjustStock(-10);
 
   expect((await adjustStock(-1)).body.stockQuantity).toBe(2);
+});
+
+test('a crashed request does not block its key', async () => {
+  const renameProduct = () => sendPost(`/products/${productId}`, { name: 'Tote' });
+  await setSimulations({ crashingSave: true });
+  const crashed = await renameProduct().finally(() => setSimulations({ crashingSave: false }));
+  expect(crashed.status).toBe(500);
+
+  expect((await renameProduct()).body.name).toBe('Tote');
 });
 
 test('the same key on another path is another request', async () => {

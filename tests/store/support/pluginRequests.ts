@@ -15,6 +15,7 @@ export async function requestPlugin({ method = 'GET', path, key, headers, body }
   const response = await fetch(createRestUrl(`/tillside/v1${path}`), {
     method,
     headers: {
+      Accept: 'application/json',
       ...(key !== undefined && { 'X-Tillside-Key': key }),
       ...(method === 'POST' && { 'Idempotency-Key': crypto.randomUUID() }),
       ...(typeof body === 'string' && { 'Content-Type': 'application/json' }),

@@ -18,7 +18,8 @@ export interface CapturedMail {
   headers: string;
 }
 
-type SimulationName = 'customStatus' | 'orderNumbering' | 'securityPlugin' | 'printedNotice';
+type SimulationName =
+  'customStatus' | 'orderNumbering' | 'securityPlugin' | 'printedNotice' | 'crashingSave';
 
 export function getStoreSetting(name: 'URL' | 'USERNAME' | 'PASSWORD' | 'APPLICATION_PASSWORD') {
   const value = process.env[`TILLSIDE_STORE_${name}`];
