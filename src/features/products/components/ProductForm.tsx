@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOffline } from '../../../core/session/storeSession.context';
+import { ActionBar } from '../../../ui/components/ActionBar';
+import { Button } from '../../../ui/components/Button';
+import { FormLayout } from '../../../ui/components/FormLayout';
+import { spacing } from '../../../ui/tokens';
+import { HttpBanner } from '../../connection/components/ConnectionBanners';
+import type { Product } from '../products.schema';
+import { useProductEditor } from '../useProductEditor';
+import { PhotoFailureBanner } from './PhotoFailureBanner';
+import { PhotoSection } from './PhotoSection';
+import { ProductFields } from './ProductFields';
+import { SaveNotice } from './SaveNotice';
+
+const SAVE_LABELS = { uploading: 'Uploading photos…', saving: 'Saving…', deleting: 'Save' };
+
+/** Edits `initialProduct`, or creates a product when it is null. Later values of it are ignored. */
+export function ProductForm({ initialProduct }: { initialProduct: Product | null }): ReactElement {
+  const isOffline = useIsOffline();
+  const editor = useProductEditor(initialProduct);
+  const { form, uploads, activity } = editor;
+  const isBusy = activity !== null;
+  const isDeleting = activity === 'deleting';
+
+  return (
+    <FormProvider {...form}>
+      <FormLayout
+        footer={
+          <ActionBar
+            notice={
+              <>
+                {!isBusy && <PhotoFailureBanner uploadByKey={uploads.uploadByKey} />}
+                <SaveNotice error={editor.error} />
+              </>
+            }
+            primaryAction={
+              <Button
+                label={isBusy ? SAVE_LABELS[activity] : 'Save'}
+                isLoading={isBusy && !isDeleting}
+                isDisabled={isOffline || isDeleting}
+                onPress={editor.saveProduct}
+              />
+            }
+          />
+        }
+      >
+        <HttpBanner />
+        <PhotoSection uploads={uploads} isLocked={isBusy} />
+        {/* Text typed during a save would be lost when the editor closes. */}
+        <View pointerEvents={isBusy ? 'box-only' : 'auto'} style={styles.fields}>
+          <ProductFields product={editor.product} />
+        </View>
+        {initialProduct && (
+          <Button
+            label={isDeleting ? 'Deleting…' : 'Delete product'}
+            variant="destructiveSecondary"
+            isLoading={isDeleting}
+            isDisabled={isOffline || isBusy}
+            onPress={() => editor.deleteProduct(initialProduct.id)}
+            style={styles.deleteButton}
+          />
+        )}
+        {editor.confirmationDialog}
+      </FormLayout>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  deleteButton: { marginTop: spacing.sm },
+});

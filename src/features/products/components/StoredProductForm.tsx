@@ -1,0 +1,21 @@
+import { useState, type ReactElement } from 'react';
+
+import { FormLayout } from '../../../ui/components/FormLayout';
+import { QueryPlaceholder } from '../../connection/components/QueryPlaceholder';
+import { useProduct } from '../useProduct';
+import { ProductForm } from './ProductForm';
+
+/** Loads a product once. The form then stays mounted, even when the cached product expires. */
+export function StoredProductForm({ productId }: { productId: number }): ReactElement {
+  const query = useProduct(productId);
+  const [initialProduct, setInitialProduct] = useState(query.data);
+  if (initialProduct === undefined && query.data !== undefined) setInitialProduct(query.data);
+
+  return initialProduct ? (
+    <ProductForm initialProduct={initialProduct} />
+  ) : (
+    <FormLayout>
+      <QueryPlaceholder query={query} />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,31 @@
+import type { PhotoResizeOptions } from '../../core/platform/platformServices';
+
+export const MAX_PHOTO_COUNT = 10;
+
+export const PHOTO_RESIZE_OPTIONS: PhotoResizeOptions = { maxDimension: 2048, jpegQuality: 0.8 };
+
+/** A gallery entry in the editor. The first one is the main image. */
+export interface EditorPhoto {
+  /** For a photo from the phone, a UUID that is also its upload's idempotency key. */
+  key: string;
+  uri: string;
+  /** Null until the photo is uploaded. */
+  imageId: number | null;
+}
+
+export function movePhoto(photos: EditorPhoto[], photo: EditorPhoto, index: number): EditorPhoto[] {
+  const otherPhotos = removePhoto(photos, photo);
+  return [...otherPhotos.slice(0, index), photo, ...otherPhotos.slice(index)];
+}
+
+export function removePhoto(photos: EditorPhoto[], photo: EditorPhoto): EditorPhoto[] {
+  return photos.filter(({ key }) => key !== photo.key);
+}
+
+/** "2 MB", "1.5 MB" or "512 KB" */
+export function formatByteCount(byteCount: number): string {
+  const kilobytes = byteCount / 1024;
+  return kilobytes < 1024
+    ? `${Math.round(kilobytes)} KB`
+    : `${Number((kilobytes / 1024).toFixed(1))} MB`;
+}
