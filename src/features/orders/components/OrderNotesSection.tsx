@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PagedQuery } from '../../../core/cache/usePagedQuery';
+import { AppText } from '../../../ui/components/AppText';
+import { Badge } from '../../../ui/components/Badge';
+import { Button } from '../../../ui/components/Button';
+import { Divider } from '../../../ui/components/Divider';
+import { Section } from '../../../ui/components/Section';
+import { SkeletonRows } from '../../../ui/components/Skeleton';
+import { TextButton } from '../../../ui/components/TextButton';
+import { spacing } from '../../../ui/tokens';
+import { ErrorBanner } from '../../connection/components/ErrorBanner';
+import { useStoreFormat } from '../../connection/useStoreFormat';
+import { isOrderLocked } from '../orders.rules';
+import type { Order, OrderNote } from '../orders.schema';
+
+interface OrderNotesSectionProps {
+  order: Order;
+  query: PagedQuery<OrderNote>;
+  isEditable: boolean;
+  onAddNote: () => void;
+}
+
+export function OrderNotesSection({
+  order,
+  query,
+  isEditable,
+  onAddNote,
+}: OrderNotesSectionProps): ReactElement {
+  return (
+    <Section
+      title="Notes"
+      action={
+        !isOrderLocked(order) && (
+          <TextButton label="Add note" isLink isDisabled={!isEditable} onPress={onAddNote} />
+        )
+      }
+    >
+      <NoteHistory query={query} />
+    </Section>
+  );
+}
+
+function NoteHistory({ query }: Pick<OrderNotesSectionProps, 'query'>): ReactElement {
+  const { data: notes, error } = query;
+  if (notes === undefined) {
+    return error ? (
+      <ErrorBanner error={error} onRetry={query.retry} />
+    ) : (
+      <SkeletonRows rowCount={2} />
+    );
+  }
+  if (notes.length === 0) return <AppText color="textSecondary">No notes yet.</AppText>;
+
+  return (
+    <>
+      {notes.map(note => (
+        <NoteRow key={note.id} note={note} />
+      ))}
+      <ErrorBanner error={query.nextPageError} />
+      {query.hasNextPage && (
+        <Button
+          label="Show older notes"
+          variant="secondary"
+          isSmall
+          isLoading={query.isLoadingNextPage}
+          onPress={query.loadNextPage}
+        />
+      )}
+    </>
+  );
+}
+
+function NoteRow({ note }: { note: OrderNote }): ReactElement {
+  const { formatDayAndTime } = useStoreFormat();
+
+  return (
+    <>
+      <View style={styles.note}>
+        <AppText selectable>{note.body}</AppText>
+        <View style={styles.details}>
+          {note.isCustomerNote && <Badge label="To customer" tone="info" />}
+          <AppText variant="secondary" color="textSecondary" style={styles.author}>
+            {[formatDayAndTime(note.createdAt), note.authorName].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: spacing.xs, paddingBottom: spacing.xxs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  author: { flexShrink: 1 },
+});

@@ -1,0 +1,103 @@
+import { formatInteger } from '../../core/format/formatCount';
+import type { ConfirmationOptions } from '../../ui/components/useConfirmation';
+import { describeOrders } from './orders.labels';
+import { mayBeUnpaid } from './orders.rules';
+import type { OrderSummary, SelectableOrderStatus } from './orders.schema';
+
+type Orders = readonly OrderSummary[];
+
+/** "This order is" or "3 of these orders are", for the subset of `orders` of size `count`. */
+function describeSubset(count: number, orders: Orders): string {
+  if (orders.length === 1) return 'This order is';
+  return `${formatInteger(count)} of these orders ${count === 1 ? 'is' : 'are'}`;
+}
+
+function addUnpaidWarning(message: string, orders: Orders): string {
+  const unpaidCount = orders.filter(mayBeUnpaid).length;
+  if (unpaidCount === 0) return message;
+  return `${describeSubset(unpaidCount, orders)} possibly not paid yet. ${message}`;
+}
+
+function getCancelLabel(orders: Orders): string {
+  return orders.length === 1 ? 'Keep order' : 'Keep orders';
+}
+
+export function getStatusConfirmation(
+  orders: Orders,
+  status: SelectableOrderStatus,
+): ConfirmationOptions {
+  const subject = describeOrders(orders);
+  const isSingle = orders.length === 1;
+  const customer = isSingle ? 'the customer' : 'each customer';
+
+  switch (status) {
+    case 'processing':
+      return {
+        title: `Mark ${subject} as processing?`,
+        message: addUnpaidWarning(
+          `Processing orders count as sales and go on the pick list. Your store may email ${customer}.`,
+          orders,
+        ),
+        confirmLabel: 'Mark processing',
+        cancelLabel: 'Not now',
+      };
+    case 'completed':
+      return {
+        title: `Complete ${subject}?`,
+        message: addUnpaidWarning(
+          `Your store sends ${customer} its “order complete” email.`,
+          orders,
+        ),
+        confirmLabel: isSingle ? 'Complete order' : 'Complete orders',
+        cancelLabel: 'Not now',
+      };
+    case 'on-hold':
+      return {
+        title: `Put ${subject} on hold?`,
+        message: 'Orders on hold keep their stock, but are left out of sales and the pick list.',
+        confirmLabel: 'Put on hold',
+        cancelLabel: 'Not now',
+      };
+    case 'cancelled':
+      return {
+        title: `Cancel ${subject}?`,
+        message: `This can’t be undone in the app. The items go back into stock, but ${isSingle ? 'the customer is not' : 'no customer is'} refunded.`,
+        confirmLabel: isSingle ? 'Cancel order' : 'Cancel orders',
+        cancelLabel: getCancelLabel(orders),
+        isDestructive: true,
+      };
+  }
+}
+
+/** Every confirmation that a change needs, in order. Cancelling a completed order needs two. */
+function listStatusConfirmations(
+  orders: Orders,
+  status: SelectableOrderStatus,
+): ConfirmationOptions[] {
+  const firstConfirmation = getStatusConfirmation(orders, status);
+  const completedCount = orders.filter(order => order.status === 'completed').length;
+  if (status !== 'cancelled' || completedCount === 0) return [firstConfirmation];
+
+  return [
+    firstConfirmation,
+    {
+      title: `${describeSubset(completedCount, orders)} already completed`,
+      message: 'The items may have shipped. Cancelling still puts them back into stock.',
+      confirmLabel: 'Cancel anyway',
+      cancelLabel: getCancelLabel(orders),
+      isDestructive: true,
+    },
+  ];
+}
+
+/** Resolves to true when the user accepts every confirmation for changing `orders` to `status`. */
+export async function confirmStatusChange(
+  orders: Orders,
+  status: SelectableOrderStatus,
+  requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>,
+): Promise<boolean> {
+  for (const confirmation of listStatusConfirmations(orders, status)) {
+    if (!(await requestConfirmation(confirmation))) return false;
+  }
+  return true;
+}
