@@ -8,7 +8,7 @@ import type { KeyValueStorage } from '../core/platform/platformServices';
 export const CONNECTIONS_STORAGE_KEY = 'tillside.connections';
 
 /** Raise this with a `migrate` function when `persistedStateSchema` changes. */
-export const CONNECTIONS_FORMAT_VERSION = 1;
+const CONNECTIONS_FORMAT_VERSION = 1;
 
 const savedStoreSchema = z.object({
   id: z.string(),

@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 /** Colours on the dark top band and on photos, which are the same in both schemes. */
 const fixedColors = {
   accent: '#D9B45B',
-  accentStrong: '#B8902F',
+  accentStrong: '#B38A28',
   onAccent: '#0F0F0F',
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#A7AEBB',

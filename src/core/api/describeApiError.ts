@@ -127,5 +127,9 @@ function buildDescriptions(error: ApiError, host: string): Record<ApiErrorKind, 
 
 /** The one mapping from an error to the user's text. `host` is the store's display address. */
 export function describeApiError(error: ApiError, host: string): ErrorDescription {
-  return { icon: 'alert-circle', recovery: 'retry', ...buildDescriptions(error, host)[error.kind] };
+  return {
+    icon: 'alert-circle-outline',
+    recovery: 'retry',
+    ...buildDescriptions(error, host)[error.kind],
+  };
 }

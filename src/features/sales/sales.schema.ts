@@ -41,7 +41,7 @@ export const dashboardSchema = z.object({
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
 const topProductSchema = z.object({
-  /** 0 for a product that has been deleted. */
+  /** 0 for a product that has been trashed or deleted. */
   productId: z.int(),
   name: z.string(),
   thumbnailUrl: z.string().nullable(),

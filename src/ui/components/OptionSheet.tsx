@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SelectionOption } from '../selection';
-import { spacing, type Tone } from '../tokens';
+import { sizes, spacing, type Tone } from '../tokens';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -104,5 +104,5 @@ function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.lg - spacing.xxs },
+  row: { minHeight: sizes.button, paddingVertical: spacing.md },
 });

@@ -26,7 +26,7 @@ export function StatTiles({ stats, variant }: StatTilesProps): ReactElement {
           <AppText variant="heading" isAmount>
             {value}
           </AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
         </View>
@@ -37,7 +37,13 @@ export function StatTiles({ stats, variant }: StatTilesProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '26%', padding: spacing.md, borderRadius: radius.card },
+  tile: {
+    flexGrow: 1,
+    minWidth: '28%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
   outlined: { borderWidth: sizes.border, borderColor: colors.divider },
   filled: { backgroundColor: colors.surface },
 }));

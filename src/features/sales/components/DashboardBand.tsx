@@ -78,6 +78,11 @@ export function DashboardBand({
         </View>
       )}
       {!query.data && !query.error && <RevenueSkeleton />}
+      {!query.data && query.error && (
+        <AppText variant="title" color="onHeaderSecondary">
+          Not loaded
+        </AppText>
+      )}
     </HeaderBand>
   );
 }

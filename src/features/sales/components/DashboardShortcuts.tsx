@@ -91,17 +91,16 @@ function Shortcut({
         <IconTile icon={icon} />
         <AppText variant="button">{title}</AppText>
       </View>
-      {count !== undefined && (
-        <View style={styles.countRow}>
-          {count > 0 ? (
-            <Badge label={`${formatInteger(count)} ${countBadge.label}`} tone={countBadge.tone} />
-          ) : (
-            <AppText variant="caption" color="textSecondary">
-              {zeroText}
-            </AppText>
-          )}
-        </View>
-      )}
+      <View style={styles.countRow}>
+        {count === 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {zeroText}
+          </AppText>
+        )}
+        {count !== undefined && count > 0 && (
+          <Badge label={`${formatInteger(count)} ${countBadge.label}`} tone={countBadge.tone} />
+        )}
+      </View>
     </Touchable>
   );
 }
