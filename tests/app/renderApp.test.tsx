@@ -1,6 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expireRequestTimeout, FakeStore, goBack, renderApp } from '../support/renderApp';
+import {
+  expireRequestTimeout,
+  FakeStore,
+  goBack,
+  moveAppToBackground,
+  moveAppToForeground,
+  pullToRefresh,
+  renderApp,
+  waitForRequests,
+} from '../support/renderApp';
 
 test('opens the given route for the first saved store', async () => {
   await renderApp({
@@ -61,4 +70,25 @@ test('restartApp keeps a store that was connected', async () => {
   await restartApp([{ name: 'Settings' }]);
 
   expect(screen.getByText(store.settings.storeName)).toBeOnTheScreen();
+});
+
+test('pullToRefresh reloads the visible screen', async () => {
+  const { store } = await renderApp();
+  await waitForRequests();
+
+  await pullToRefresh();
+  await waitForRequests();
+
+  expect(store.requests.map(({ path }) => path)).toEqual(['/dashboard', '/dashboard']);
+});
+
+test('moveAppToForeground reloads the visible screen', async () => {
+  const { store } = await renderApp();
+  await waitForRequests();
+  await moveAppToBackground();
+
+  await moveAppToForeground();
+  await waitForRequests();
+
+  expect(store.requests.map(({ path }) => path)).toEqual(['/dashboard', '/dashboard']);
 });

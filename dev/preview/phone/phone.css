@@ -33,6 +33,25 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A native header insets its right action, and truncates the title before it reaches an action. */
+div:has(> div > h1[aria-level='1']) > div {
+  min-width: max-content !important;
+
+  &:has(> h1) {
+    min-width: 0 !important;
+    flex-shrink: 1 !important;
+  }
+
+  &:last-child > :last-child {
+    margin-right: 16px !important;
+  }
+}
+
 /* react-native-safe-area-context measures env(safe-area-inset-*), which a page cannot set. */
 body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
