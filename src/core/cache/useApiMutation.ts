@@ -42,7 +42,7 @@ export function useApiMutation<Input, Result>({
   const { client, cacheStore } = useStoreSession();
   const { createUuid } = usePlatformServices();
   const [isPending, setIsPending] = useState(false);
-  const [error, setError] = useState<ApiError | null>(null);
+  const [failure, setFailure] = useState<{ error: ApiError; client: ApiClient } | null>(null);
   const idempotencyKey = useRef<string | null>(null);
   // State would be too late for two taps in one frame.
   const isInFlight = useRef(false);
@@ -74,16 +74,18 @@ export function useApiMutation<Input, Result>({
     if (isInFlight.current) return { status: 'ignored' };
     isInFlight.current = true;
     setIsPending(true);
-    setError(null);
+    setFailure(null);
 
     const outcome = await sendInput(input);
 
     isInFlight.current = false;
     if (!isMounted.current) return { status: 'ignored' };
     setIsPending(false);
-    setError(outcome.status === 'failed' ? outcome.error : null);
+    if (outcome.status === 'failed') setFailure({ error: outcome.error, client });
     return outcome;
   }
 
-  return { mutate, isPending, error, clearError: () => setError(null) };
+  // Key re-entry replaces the client, which makes the previous client's failure obsolete.
+  const error = failure?.client === client ? failure.error : null;
+  return { mutate, isPending, error, clearError: () => setFailure(null) };
 }

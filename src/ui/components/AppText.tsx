@@ -34,7 +34,7 @@ export function AppText({
         typography[variant],
         { color: colors[color] },
         isAmount && styles.amount,
-        isCentered && styles.centered,
+        isCentered ? styles.centered : styles.leftAligned,
         style,
       ]}
       {...textProps}
@@ -44,5 +44,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   amount: { fontVariant: ['tabular-nums'] },
+  // A name in a right-to-left script would otherwise align to the other side of its row.
+  leftAligned: { textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

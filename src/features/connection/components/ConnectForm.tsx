@@ -54,6 +54,7 @@ export function ConnectForm({
                 icon="alert-circle"
                 title={failure.title}
                 detail={failure.detail}
+                action={failure.field ? undefined : { label: 'Retry', onPress: submitForm }}
               />
             )
           }

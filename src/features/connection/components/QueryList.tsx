@@ -74,7 +74,7 @@ export function QueryList<Item extends Identifiable>({
       <MessageState
         icon="search-outline"
         title="No matches"
-        detail="Try another search, or clear the filters."
+        detail="Clear the filters to see everything again."
         action={{ label: 'Clear filters', onPress: onClearFilters }}
       />
     );
