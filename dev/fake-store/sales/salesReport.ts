@@ -4,7 +4,7 @@ import type { FakeStore } from '../FakeStore';
 import { findOrderedProduct, getLineTotal, type LineItemRecord } from '../orders/lineItem.record';
 import { getSubtotal, type OrderRecord } from '../orders/order.record';
 import { getLineItemThumbnailUrl } from '../orders/order.serializer';
-import { CORE_ORDER_STATUSES, getStatusLabel } from '../orders/orderStatuses';
+import { CORE_ORDER_STATUSES, listOrderStatuses } from '../orders/orderStatuses';
 import { groupBy, sumBy } from '../shared/collections';
 import { formatAmount } from '../shared/money';
 import { filterByRange, getPeriodRanges } from './periods';
@@ -30,13 +30,13 @@ function listSoldLines(order: OrderRecord): SoldLine[] {
 function listTopProducts(store: FakeStore, soldLines: SoldLine[]): TopProduct[] {
   return groupBy(soldLines, line => line.productId || line.name)
     .map(lines => {
-      const { productId, name } = lines[0];
-      const reference = { productId, variationId: null };
+      const { product } = findOrderedProduct(store, lines[0]);
+      const productId = product && product.status !== 'trash' ? product.id : 0;
       const revenue = sumBy(lines, line => line.revenue);
       return {
         productId,
-        name: findOrderedProduct(store, reference).product?.name ?? name,
-        thumbnailUrl: getLineItemThumbnailUrl(store, reference),
+        name: product?.name ?? lines[0].name,
+        thumbnailUrl: getLineItemThumbnailUrl(store, { productId, variationId: null }),
         quantity: sumBy(lines, line => line.quantity),
         revenue: formatAmount(store, revenue),
       };
@@ -47,6 +47,13 @@ function listTopProducts(store: FakeStore, soldLines: SoldLine[]): TopProduct[] 
 
 function hasExcludedStatus({ status }: OrderRecord): boolean {
   return status === 'on-hold' || CORE_ORDER_STATUSES.every(({ slug }) => slug !== status);
+}
+
+function summarizeOrders(
+  store: FakeStore,
+  orders: OrderRecord[],
+): { orderCount: number; total: string } {
+  return { orderCount: orders.length, total: sumOrderTotals(store, orders) };
 }
 
 export function createSalesReport(store: FakeStore, period: Period): SalesReport {
@@ -67,16 +74,18 @@ export function createSalesReport(store: FakeStore, period: Period): SalesReport
     itemsSold: sumBy(soldLines, line => line.quantity),
     topProducts: listTopProducts(store, soldLines),
     refundedTotal: formatAmount(store, refundedTotal),
-    excludedStatuses: groupBy(excludedOrders, order => order.status).map(group => ({
-      status: group[0].status,
-      statusLabel: getStatusLabel(store, group[0].status),
-      orderCount: group.length,
-      total: sumOrderTotals(store, group),
-    })),
-    otherCurrencies: groupBy(otherCurrencyOrders, order => order.currency).map(group => ({
-      currency: group[0].currency,
-      orderCount: group.length,
-      total: sumOrderTotals(store, group),
-    })),
+    excludedStatuses: listOrderStatuses(store)
+      .map(({ slug, label }) => ({
+        status: slug,
+        statusLabel: label,
+        ...summarizeOrders(
+          store,
+          excludedOrders.filter(order => order.status === slug),
+        ),
+      }))
+      .filter(entry => entry.orderCount > 0),
+    otherCurrencies: groupBy(otherCurrencyOrders, order => order.currency)
+      .map(group => ({ currency: group[0].currency, ...summarizeOrders(store, group) }))
+      .sort((a, b) => a.currency.localeCompare(b.currency)),
   };
 }
