@@ -24,7 +24,7 @@ export const supportRoutes = new Hono<ApiEnv>()
     const { status } = parseQuery(context, statusSchema.partial());
     const tickets = store.tickets.filter(ticket => !status || ticket.status === status);
     return respondWithPage(context, tickets, {
-      getSortKey: ticket => [getLastMessage(ticket).createdAt.getTime(), ticket.id],
+      getSortKey: ticket => [getLastMessage(ticket).createdAt.getTime(), getLastMessage(ticket).id],
       serialize: ticket => serializeTicketSummary(store, ticket),
     });
   })

@@ -31,13 +31,9 @@ function closeTicket({ page }: { page: Page }): Promise<void> {
   return page.getByRole('button', { name: 'Close ticket' }).click();
 }
 
-function add500Messages(store: FakeStore): void {
-  for (let number = 1; number <= 500; number++) {
-    store.addTicketMessage(store.tickets[0]!, {
-      author: number % 2 === 0 ? 'customer' : 'store',
-      body: `Message ${number}.${' Is there any news about the parcel?'.repeat(number % 3)}`,
-    });
-  }
+function createLongThreadRoutes(store: FakeStore): StackRoute[] {
+  const ticketId = store.tickets.find(({ messages }) => messages.length === 500)!.id;
+  return [{ name: 'TicketThread', params: { ticketId } }];
 }
 
 export const scenarios: Scenario[] = [
@@ -57,7 +53,7 @@ export const scenarios: Scenario[] = [
     },
   },
   ...createLoadStateScenarios({ name: 'thread', routes: createThreadRoutes }),
-  createThreadScenario('500-messages', { prepareStore: add500Messages }),
+  { name: 'thread-500-messages', routes: createLongThreadRoutes, savedStoreNames: ['awkward'] },
   createThreadScenario('sending', {
     faults: [{ kind: 'hold', route: REPLY_ROUTE }],
     runSteps: sendReply,

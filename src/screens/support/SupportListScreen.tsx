@@ -15,7 +15,7 @@ const statusOptions: SelectionOption<TicketStatus>[] = [
 ];
 
 const emptyDetailByStatus: Record<TicketStatus, string> = {
-  open: 'Customers write to you from your store’s support page. If it has none yet, create it in WordPress under WooCommerce → Tillside.',
+  open: 'Customers write from your support page. You can create it in WordPress, under WooCommerce → Tillside.',
   closed: 'Close a ticket when it is settled, and it moves here.',
 };
 

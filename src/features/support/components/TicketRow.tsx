@@ -46,7 +46,7 @@ export const TicketRow = memo(function TicketRow({
           <AppText
             variant={ticket.unread ? 'rowTitle' : 'bodyMedium'}
             numberOfLines={isCompactLayout ? 2 : 1}
-            style={styles.truncatedText}
+            style={!isCompactLayout && styles.truncatedText}
           >
             {ticket.subject}
           </AppText>
@@ -100,13 +100,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   text: { flex: 1, gap: spacing.xxs },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-  },
-  truncatedText: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  truncatedText: { flex: 1 },
   unreadDot: {
     width: UNREAD_DOT_SIZE,
     height: UNREAD_DOT_SIZE,
