@@ -4,6 +4,9 @@ type DescriptionFields = Pick<Product, 'description' | 'descriptionFormat' | 'de
 
 const PLAIN_TAG_PATTERN = /<\/?p>|<br\s*\/?>/gi;
 
+/** A closing tag, a name with an underscore, or a tag with attributes. "[M]" is text. */
+const SHORTCODE_TAG_PATTERN = /\[(\/[\w-]+|\w+_[^\]]*|[\w-]+ [^\]]*\w=[^\]]*)\]/g;
+
 /** Covers the entities that `encodeDescription` and the fixtures contain. */
 function decodeEntities(html: string): string {
   return html.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&amp;', '&');
@@ -18,10 +21,13 @@ function convertToText(html: string): string {
   return decodeEntities(text).trim();
 }
 
+export function detectDescriptionFormat(html: string): Product['descriptionFormat'] {
+  return /\[|<[a-z!/?]/i.test(html.replace(PLAIN_TAG_PATTERN, ' ')) ? 'html' : 'text';
+}
+
 export function serializeDescription(html: string): DescriptionFields {
-  const descriptionText = convertToText(html);
-  const hasMarkup = /\[|<[a-z!/]/i.test(html.replace(PLAIN_TAG_PATTERN, ''));
-  return hasMarkup
+  const descriptionText = convertToText(html.replace(SHORTCODE_TAG_PATTERN, ''));
+  return detectDescriptionFormat(html) === 'html'
     ? { description: html, descriptionFormat: 'html', descriptionText }
     : { description: descriptionText, descriptionFormat: 'text', descriptionText };
 }

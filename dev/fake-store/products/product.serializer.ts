@@ -5,7 +5,6 @@ import type {
 } from '../../../src/features/products/products.schema';
 import type { FakeStore } from '../FakeStore';
 import { getThumbnailUrl, serializeImage } from '../media/image.serializer';
-import { formatAmount } from '../shared/money';
 import { formatTimestamp } from '../shared/time';
 import { serializeDescription } from './description';
 import {
@@ -15,6 +14,7 @@ import {
   type VariationRecord,
 } from './product.record';
 import {
+  applyStockSetting,
   getProductStockLevel,
   getStockLevel,
   getStockOwner,
@@ -35,8 +35,11 @@ export function getActivePrice(sellable: SellableRecord): string | null {
   return isOnSale(sellable) ? sellable.salePrice : sellable.regularPrice;
 }
 
-function formatPrice(store: FakeStore, price: string | number | null | undefined): string | null {
-  return price === null || price === undefined ? null : formatAmount(store, price);
+/** Pads to the store's decimals and never rounds. */
+function formatPrice(store: FakeStore, price: string | null | undefined): string | null {
+  if (typeof price !== 'string') return null;
+  const decimalCount = price.split('.')[1]?.replace(/0+$/, '').length ?? 0;
+  return Number(price).toFixed(Math.max(store.settings.currency.decimals, decimalCount));
 }
 
 function serializeSale(
@@ -52,9 +55,10 @@ function serializeSale(
 
 export function serializeProductSummary(
   store: FakeStore,
-  product: ProductRecord,
+  record: ProductRecord,
   lowStockThreshold: number,
 ): ProductSummary {
+  const product = applyStockSetting(store, record);
   const sellables = product.type === 'variable' ? listEnabledVariations(product) : [product];
   const prices = sellables
     .flatMap(sellable => getActivePrice(sellable) ?? [])
@@ -96,9 +100,11 @@ export function serializeProduct(store: FakeStore, product: ProductRecord): Prod
 
 export function serializeVariation(
   store: FakeStore,
-  product: ProductRecord,
-  variation: VariationRecord,
+  productRecord: ProductRecord,
+  variationRecord: VariationRecord,
 ): Variation {
+  const product = applyStockSetting(store, productRecord);
+  const variation = product.variations.find(({ id }) => id === variationRecord.id)!;
   return {
     id: variation.id,
     attributes: variation.attributes,

@@ -5,27 +5,31 @@ import type {
 } from '../../../src/features/products/products.schema';
 import type { FakeStore } from '../FakeStore';
 import { createConflictError, createValidationError } from '../http/RestError';
-import { encodeDescription } from './description';
+import { detectDescriptionFormat, encodeDescription } from './description';
 import type { ProductRecord, SellableRecord, VariationRecord } from './product.record';
 import { serializeProduct, serializeVariation } from './product.serializer';
 import { validateUpdate } from './productValidation';
 import { changeStockQuantity, getStockLevel } from './stock';
+import { findAdjustmentError } from './stockValidation';
 
 function assertExpectedStock(update: VariationUpdate, currentRecord: StockLevel): void {
-  const changesQuantity = typeof update.stockQuantity === 'number';
-  if (changesQuantity && update.expectedStockQuantity !== currentRecord.stockQuantity) {
-    throw createConflictError('The stock quantity has changed in the store.', currentRecord);
+  if (typeof update.stockQuantity !== 'number') return;
+  if (update.expectedStockQuantity === undefined) {
+    throw createValidationError({
+      expectedStockQuantity: 'expectedStockQuantity is required with stockQuantity.',
+    });
+  }
+  if (update.expectedStockQuantity !== currentRecord.stockQuantity) {
+    throw createConflictError('The stock changed while you were editing.', currentRecord);
   }
 }
 
-function applyUpdate(record: SellableRecord, update: ProductUpdate): void {
-  const { expectedStockQuantity, description, descriptionFormat = 'text', ...fields } = update;
+function applyUpdate(record: SellableRecord, update: VariationUpdate): void {
+  const { expectedStockQuantity, ...fields } = update;
   // WooCommerce keeps the last derived status when tracking is turned off.
   record.stockStatus = getStockLevel(record).stockStatus;
   Object.assign(record, fields);
-  if (description !== undefined) {
-    Object.assign(record, { description: encodeDescription(description, descriptionFormat) });
-  }
+  if (update.stockStatus) record.manageStock = false;
   if (!record.manageStock) record.stockQuantity = null;
 
   const isScheduleExpired = record.saleEndsAt !== null && record.saleEndsAt < new Date();
@@ -35,10 +39,19 @@ function applyUpdate(record: SellableRecord, update: ProductUpdate): void {
   }
 }
 
+function applyProductUpdate(product: ProductRecord, update: ProductUpdate): void {
+  const { description, descriptionFormat, ...fields } = update;
+  applyUpdate(product, fields);
+  if (description !== undefined) {
+    const format = descriptionFormat ?? detectDescriptionFormat(product.description);
+    product.description = encodeDescription(description, format);
+  }
+}
+
 export function createProduct(store: FakeStore, input: ProductUpdate): ProductRecord {
-  validateUpdate(store, null, input);
-  const product = store.addProduct();
-  applyUpdate(product, input);
+  validateUpdate(store, { product: null }, input);
+  const product = store.addProduct({ status: 'draft' });
+  applyProductUpdate(product, input);
   return product;
 }
 
@@ -47,9 +60,9 @@ export function updateProduct(
   product: ProductRecord,
   update: ProductUpdate,
 ): void {
-  validateUpdate(store, product, update);
   assertExpectedStock(update, serializeProduct(store, product));
-  applyUpdate(product, update);
+  validateUpdate(store, { product }, update);
+  applyProductUpdate(product, update);
 }
 
 export function updateVariation(
@@ -58,19 +71,20 @@ export function updateVariation(
   variation: VariationRecord,
   update: VariationUpdate,
 ): void {
-  validateUpdate(store, variation, update);
   assertExpectedStock(update, serializeVariation(store, product, variation));
+  validateUpdate(store, { product, variation }, update);
   applyUpdate(variation, update);
 }
 
-export function adjustStock(owner: SellableRecord, quantityDelta: number): StockLevel {
-  if (!owner.manageStock) {
-    throw createValidationError({ quantityDelta: 'The stock of this product is not tracked.' });
-  }
-  const stockQuantity = owner.stockQuantity ?? 0;
-  if (quantityDelta < 0 && stockQuantity + quantityDelta < 0) {
-    throw createValidationError({ quantityDelta: `Only ${Math.max(stockQuantity, 0)} in stock.` });
-  }
+export function adjustStock(
+  store: FakeStore,
+  owner: SellableRecord,
+  quantityDelta: number,
+): StockLevel {
+  const isTracked = store.settings.isStockManagementEnabled && owner.manageStock;
+  const message = findAdjustmentError(isTracked, owner.stockQuantity ?? 0, quantityDelta);
+  if (message) throw createValidationError({ quantityDelta: message });
+
   changeStockQuantity(owner, quantityDelta);
   return getStockLevel(owner);
 }

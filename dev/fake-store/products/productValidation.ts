@@ -7,139 +7,149 @@ import {
 } from '../../../src/features/products/products.schema';
 import type { FakeStore } from '../FakeStore';
 import { createValidationError } from '../http/RestError';
-import { createTextSchema } from '../http/validation';
-import { listActiveProducts, type ProductRecord, type SellableRecord } from './product.record';
+import { listActiveProducts } from './product.record';
+import { findStockErrors, type UpdateTarget } from './stockValidation';
 
 export const DUPLICATE_SKU_MESSAGE = 'Another product already has this SKU.';
 
+const MAX_NAME_LENGTH = 200;
+const MAX_SKU_LENGTH = 100;
 const MAX_IMAGE_COUNT = 10;
+const MAX_INTEGER_DIGITS = 11;
 
-type FieldErrors = Record<string, string>;
-
-const priceSchema = z.string().regex(/^\d+(\.\d+)?$/, 'Enter a price of 0 or more.');
+/** A valid field is absent or undefined. */
+type FieldErrors = Record<string, string | undefined>;
 
 export const variationUpdateSchema = z
   .object({
-    regularPrice: priceSchema,
-    salePrice: priceSchema.nullable(),
-    sku: createTextSchema(100)
+    regularPrice: z.string(),
+    salePrice: z.string().nullable(),
+    sku: z
+      .string()
       .nullable()
-      .transform(sku => sku || null),
+      .transform(sku => sku?.trim() || null),
     manageStock: z.boolean(),
-    stockQuantity: z.int().nonnegative('Enter a whole number of 0 or more.').nullable(),
+    stockQuantity: z.int().nullable(),
     stockStatus: stockStatusSchema,
     expectedStockQuantity: z.number().nullable(),
   })
   .partial();
 
-const nameSchema = createTextSchema(200).min(1, 'Enter a name.');
+const nameSchema = z.string().transform(name => name.replace(/\p{Cc}+/gu, ' ').trim());
+const idListSchema = z.array(z.int().positive()).transform(ids => [...new Set(ids)]);
 
 export const productUpdateSchema = variationUpdateSchema
   .extend({
     name: nameSchema,
     description: z.string(),
     descriptionFormat: z.enum(['text', 'html']),
-    categoryIds: z.array(z.int()),
+    categoryIds: idListSchema,
     status: z.enum(['publish', 'draft']),
-    imageIds: z.array(z.int()),
+    imageIds: idListSchema,
   })
   .partial();
 
 export const productInputSchema = productUpdateSchema.extend({
   name: nameSchema,
-  regularPrice: priceSchema,
+  regularPrice: z.string(),
 });
+
+function findPriceFormatError(store: FakeStore, price?: string | null): string | undefined {
+  if (typeof price !== 'string') return undefined;
+
+  const [, integerDigits, decimals = ''] = /^(\d+)(?:\.(\d+))?$/.exec(price) ?? [];
+  const maxDecimals = Math.max(2, store.settings.currency.decimals);
+  if (!integerDigits) return 'Enter a price of 0 or more, such as 24.00.';
+  if (integerDigits.length > MAX_INTEGER_DIGITS) {
+    return `A price can have up to ${MAX_INTEGER_DIGITS} digits before the decimals.`;
+  }
+  const hasExtraDecimals = decimals.replace(/0+$/, '').length > maxDecimals;
+  return hasExtraDecimals ? `A price can have up to ${maxDecimals} decimals.` : undefined;
+}
 
 function findPriceErrors(
   store: FakeStore,
-  current: SellableRecord | null,
+  { product, variation }: UpdateTarget,
   update: VariationUpdate,
 ): FieldErrors {
-  const errors: FieldErrors = {};
-  const maxDecimals = Math.max(2, store.settings.currency.decimals);
-  for (const field of ['regularPrice', 'salePrice'] as const) {
-    const decimalCount = update[field]?.split('.')[1]?.length ?? 0;
-    if (decimalCount > maxDecimals) errors[field] = `Use at most ${maxDecimals} decimals.`;
+  const firstField = ['regularPrice', 'salePrice'].find(field => field in update);
+  if (!firstField) return {};
+  if (!variation && (product?.type === 'variable' || product?.type === 'grouped')) {
+    return { [firstField]: 'This type of product has no price of its own.' };
   }
 
-  const { regularPrice, salePrice } = { ...current, ...update };
-  const changesPrice = 'regularPrice' in update || 'salePrice' in update;
-  if (changesPrice && salePrice && Number(salePrice) >= Number(regularPrice ?? 0)) {
-    errors.salePrice = 'The sale price must be less than the regular price.';
-  }
-  return errors;
+  const formatErrors = {
+    regularPrice: findPriceFormatError(store, update.regularPrice),
+    salePrice: findPriceFormatError(store, update.salePrice),
+  };
+  const { regularPrice, salePrice } = { ...(variation ?? product), ...update };
+  if (formatErrors.regularPrice || formatErrors.salePrice || !salePrice) return formatErrors;
+  if (!regularPrice) return { salePrice: 'Enter a regular price before a sale price.' };
+  return Number(salePrice) < Number(regularPrice)
+    ? {}
+    : { salePrice: 'The sale price must be less than the regular price.' };
 }
 
-function findStockErrors(current: SellableRecord | null, update: VariationUpdate): FieldErrors {
-  const errors: FieldErrors = {};
-  const isTracked = update.manageStock ?? current?.manageStock ?? false;
-  const hasQuantity = typeof update.stockQuantity === 'number';
-
-  if (isTracked && !hasQuantity && (!current?.manageStock || update.stockQuantity === null)) {
-    errors.stockQuantity = 'Enter the stock quantity.';
-  }
-  if (!isTracked && hasQuantity) errors.stockQuantity = 'Turn on stock tracking first.';
-  if (isTracked && update.stockStatus) {
-    errors.stockStatus = 'The status of tracked stock follows from its quantity.';
-  }
-  if (current && hasQuantity && update.expectedStockQuantity === undefined) {
-    errors.expectedStockQuantity = 'stockQuantity requires expectedStockQuantity.';
-  }
-  return errors;
-}
-
-function findSkuErrors(
+function findSkuError(
   store: FakeStore,
-  current: SellableRecord | null,
+  { product, variation }: UpdateTarget,
   { sku }: VariationUpdate,
-): FieldErrors {
+): string | undefined {
+  if (!sku) return undefined;
+  if ([...sku].length > MAX_SKU_LENGTH) return `A SKU can have up to ${MAX_SKU_LENGTH} characters.`;
+
   const isDuplicate = listActiveProducts(store)
-    .flatMap(product => [product, ...product.variations])
-    .some(other => sku && other !== current && other.sku?.toLowerCase() === sku.toLowerCase());
-  return isDuplicate ? { sku: DUPLICATE_SKU_MESSAGE } : {};
+    .flatMap(other => [other, ...other.variations])
+    .filter(other => other !== (variation ?? product))
+    .some(other => other.sku?.toLowerCase() === sku.toLowerCase());
+  return isDuplicate ? DUPLICATE_SKU_MESSAGE : undefined;
 }
 
-function findProductErrors(
+function findNameError({ name }: ProductUpdate): string | undefined {
+  if (name === '') return 'Enter a name.';
+  const isTooLong = [...(name ?? '')].length > MAX_NAME_LENGTH;
+  return isTooLong ? `A name can have up to ${MAX_NAME_LENGTH} characters.` : undefined;
+}
+
+function findCategoryError(
   store: FakeStore,
-  current: ProductRecord | null,
-  update: ProductUpdate,
-): FieldErrors {
-  const errors: FieldErrors = {};
-  const { categoryIds = [], imageIds = [] } = update;
-  if (!categoryIds.every(id => store.categories.some(category => category.id === id))) {
-    errors.categoryIds = 'A selected category no longer exists.';
-  }
-  if (!imageIds.every(id => store.images.some(image => image.id === id))) {
-    errors.imageIds = 'A photo no longer exists.';
-  }
-  if (imageIds.length > Math.max(MAX_IMAGE_COUNT, current?.imageIds.length ?? 0)) {
-    errors.imageIds = `A product can have at most ${MAX_IMAGE_COUNT} photos.`;
-  }
-
-  const type = current?.type ?? 'simple';
-  for (const field of ['regularPrice', 'salePrice'] as const) {
-    if (field in update && (type === 'variable' || type === 'grouped')) {
-      errors[field] = `A ${type} product has no price of its own.`;
-    }
-  }
-  if (update.manageStock && (type === 'external' || type === 'grouped')) {
-    errors.manageStock = 'This type of product has no stock of its own.';
-  }
-  return errors;
+  { categoryIds = [] }: ProductUpdate,
+): string | undefined {
+  return categoryIds.every(id => store.categories.some(category => category.id === id))
+    ? undefined
+    : 'One of these categories is no longer in the store. Choose the categories again.';
 }
 
-/** `current` is null for a new product. Throws one validation error for all invalid fields. */
+function findImageError(
+  store: FakeStore,
+  { product }: UpdateTarget,
+  { imageIds = [] }: ProductUpdate,
+): string | undefined {
+  const addedIds = imageIds.filter(id => !product?.imageIds.includes(id));
+  if (addedIds.length > 0 && imageIds.length > MAX_IMAGE_COUNT) {
+    return `A product can have up to ${MAX_IMAGE_COUNT} photos.`;
+  }
+  return addedIds.every(id => store.images.some(image => image.id === id))
+    ? undefined
+    : 'One of these photos is no longer in the store. Remove it and add it again.';
+}
+
+/** Throws one validation error for all invalid fields. */
 export function validateUpdate(
   store: FakeStore,
-  current: ProductRecord | SellableRecord | null,
+  target: UpdateTarget,
   update: ProductUpdate,
 ): void {
-  const product = current && 'type' in current ? current : null;
-  const errors = {
-    ...findPriceErrors(store, current, update),
-    ...findStockErrors(current, update),
-    ...findSkuErrors(store, current, update),
-    ...findProductErrors(store, product, update),
+  const errors: FieldErrors = {
+    name: findNameError(update),
+    categoryIds: findCategoryError(store, update),
+    imageIds: findImageError(store, target, update),
+    ...findPriceErrors(store, target, update),
+    sku: findSkuError(store, target, update),
+    ...findStockErrors(store, target, update),
   };
-  if (Object.keys(errors).length > 0) throw createValidationError(errors);
+  const entries = Object.entries(errors).filter(
+    (entry): entry is [string, string] => entry[1] !== undefined,
+  );
+  if (entries.length > 0) throw createValidationError(Object.fromEntries(entries));
 }

@@ -38,9 +38,7 @@ const productQuerySchema = z.object({
   lowStockThreshold: lowStockThresholdSchema,
 });
 
-const stockAdjustmentSchema = z.object({
-  quantityDelta: z.int().refine(delta => delta !== 0, 'Enter a quantity other than 0.'),
-});
+const stockAdjustmentSchema = z.object({ quantityDelta: z.int() });
 
 function requireProduct(store: FakeStore, id: string): ProductRecord {
   return requireRecord(listActiveProducts(store), id, 'product');
@@ -55,7 +53,7 @@ function filterProducts(
     product =>
       matchesSearch(search, [product.name, product.sku, ...product.variations.map(v => v.sku)]) &&
       (!categoryIds || product.categoryIds.some(id => categoryIds.includes(id))) &&
-      (!stock || matchesStockFilter(product, stock, lowStockThreshold)),
+      (!stock || matchesStockFilter(store, product, stock, lowStockThreshold)),
   );
 }
 
@@ -104,7 +102,7 @@ export const productRoutes = new Hono<ApiEnv>()
         })),
       ]);
       const { owner } = requireRecord(targets, context.req.param('id'), 'product');
-      return adjustStock(owner, quantityDelta);
+      return adjustStock(context.env.store, owner, quantityDelta);
     });
   })
   .get('/products/:id/variations', context => {

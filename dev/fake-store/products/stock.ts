@@ -1,4 +1,5 @@
 import type { StockFilter, StockLevel } from '../../../src/features/products/products.schema';
+import type { FakeStore } from '../FakeStore';
 import {
   listEnabledVariations,
   type ProductRecord,
@@ -23,6 +24,17 @@ export function getStockLevel(owner: SellableRecord): StockLevel {
   const depletedStatus = owner.allowsBackorders ? 'onbackorder' : 'outofstock';
   const stockStatus = (owner.stockQuantity ?? 0) > 0 ? 'instock' : depletedStatus;
   return { stockQuantity: owner.stockQuantity, stockStatus };
+}
+
+function withoutTracking<Sellable extends SellableRecord>(sellable: Sellable): Sellable {
+  return { ...sellable, ...getStockLevel(sellable), manageStock: false };
+}
+
+/** Returns `product` as the store reads it: while stock management is off, nothing is tracked. */
+export function applyStockSetting(store: FakeStore, product: ProductRecord): ProductRecord {
+  return store.settings.isStockManagementEnabled
+    ? product
+    : { ...withoutTracking(product), variations: product.variations.map(withoutTracking) };
 }
 
 export function listVariationStockLevels(product: ProductRecord): StockLevel[] {
@@ -50,10 +62,12 @@ export function isOutOfStock({ stockStatus }: StockLevel): boolean {
 }
 
 export function matchesStockFilter(
-  product: ProductRecord,
+  store: FakeStore,
+  record: ProductRecord,
   filter: StockFilter,
   lowStockThreshold: number,
 ): boolean {
+  const product = applyStockSetting(store, record);
   const productLevel = getProductStockLevel(product);
   if (filter === 'instock') return productLevel.stockStatus === 'instock';
 

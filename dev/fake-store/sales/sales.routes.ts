@@ -28,7 +28,7 @@ export const salesRoutes = new Hono<ApiEnv>()
       sales: createSalesTotals(store, period),
       processingOrderCount: orders.filter(order => order.status === 'processing').length,
       lowStockProductCount: listActiveProducts(store).filter(product =>
-        matchesStockFilter(product, 'low', lowStockThreshold),
+        matchesStockFilter(store, product, 'low', lowStockThreshold),
       ).length,
       pendingPaymentCount: orders.filter(order => getPaymentStatus(order) === 'pending').length,
       openTicketCount: tickets.filter(ticket => ticket.status === 'open').length,

@@ -17,6 +17,9 @@ final class MediaController {
 		'image/webp' => 'webp',
 	);
 
+	/** PHP raises a notice when it looks for the signature of a shorter file. */
+	private const SIGNATURE_BYTES = 12;
+
 	/** Decoding takes about 4 bytes a pixel, however small the file is. */
 	private const MAX_MEGAPIXELS = 25;
 
@@ -59,7 +62,7 @@ final class MediaController {
 
 	/** @throws ApiException Unless the file decodes as an image of a supported type and size. */
 	private static function detect_image_extension( string $path ): string {
-		$mime_type = (string) wp_get_image_mime( $path );
+		$mime_type = filesize( $path ) < self::SIGNATURE_BYTES ? '' : (string) wp_get_image_mime( $path );
 		$size      = isset( self::EXTENSIONS_BY_MIME_TYPE[ $mime_type ] ) ? wp_getimagesize( $path ) : false;
 
 		if ( false !== $size && $size[0] * $size[1] > self::MAX_MEGAPIXELS * 1000000 ) {

@@ -15,7 +15,7 @@ final class SkuField implements FieldGroup {
 	private const MAX_LENGTH = 100;
 
 	public static function get_duplicate_message(): string {
-		return __( 'Another product already uses this SKU.', 'tillside-connect' );
+		return __( 'Another product already has this SKU.', 'tillside-connect' );
 	}
 
 	public static function is_in_trash( string $sku ): bool {
