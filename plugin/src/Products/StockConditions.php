@@ -7,10 +7,8 @@ namespace Tillside\Connect\Products;
 /** The stock filters as SQL conditions on one row of WooCommerce's `wc_product_meta_lookup` table. */
 final class StockConditions {
 
-	private const UNAVAILABLE_STATUSES = "'outofstock', 'onbackorder'";
-
-	public static function create_in_stock( string $alias ): string {
-		return "{$alias}.stock_status NOT IN (" . self::UNAVAILABLE_STATUSES . ')';
+	public static function create_unavailable( string $alias ): string {
+		return "{$alias}.stock_status IN ('outofstock', 'onbackorder')";
 	}
 
 	/** `stock_quantity` is NULL unless the row tracks its own stock. */
@@ -19,7 +17,7 @@ final class StockConditions {
 	}
 
 	public static function create_out( string $alias ): string {
-		$status_condition = "{$alias}.stock_status IN (" . self::UNAVAILABLE_STATUSES . ')';
+		$status_condition = self::create_unavailable( $alias );
 
 		return StockLevel::is_tracking_enabled() ? "({$status_condition} OR {$alias}.stock_quantity <= 0)" : $status_condition;
 	}
