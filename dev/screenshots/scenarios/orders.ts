@@ -219,7 +219,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('checkbox').nth(1).click();
       await page
         .getByRole('button', { name: /^Show \d+ orders/ })
-        .last()
+        .first()
         .click();
     },
   },

@@ -1,5 +1,5 @@
 import type { ApiError, ApiErrorKind } from '../../core/api/ApiError';
-import type { OrderSummary } from './orders.schema';
+import type { OrderSummary, SelectableOrderStatus } from './orders.schema';
 
 type OrderWithStatus = Pick<OrderSummary, 'status'>;
 
@@ -21,6 +21,13 @@ export function mayBeUnpaid({ status }: OrderWithStatus): boolean {
 /** Whether completion is the usual next step. It stays available for every unlocked order. */
 export function isAwaitingCompletion(order: OrderWithStatus): boolean {
   return order.status !== 'completed' && !isOrderLocked(order) && !mayBeUnpaid(order);
+}
+
+export function listOrdersToChange(
+  orders: readonly OrderSummary[],
+  status: SelectableOrderStatus,
+): OrderSummary[] {
+  return orders.filter(order => order.status !== status);
 }
 
 export function isOutdatedOrderError(error: ApiError): boolean {

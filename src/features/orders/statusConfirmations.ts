@@ -1,21 +1,20 @@
-import { formatInteger } from '../../core/format/formatCount';
+import { formatCount, formatInteger } from '../../core/format/formatCount';
 import type { ConfirmationOptions } from '../../ui/components/useConfirmation';
-import { describeOrders } from './orders.labels';
-import { mayBeUnpaid } from './orders.rules';
+import { describeOrders, describeStatusChange } from './orders.labels';
+import { listOrdersToChange, mayBeUnpaid } from './orders.rules';
 import type { OrderSummary, SelectableOrderStatus } from './orders.schema';
 
 type Orders = readonly OrderSummary[];
 
-/** "This order is" or "3 of these orders are", for the subset of `orders` of size `count`. */
+/** "This order" or "3 of these orders", for a subset of `orders` of size `count`. */
 function describeSubset(count: number, orders: Orders): string {
-  if (orders.length === 1) return 'This order is';
-  return `${formatInteger(count)} of these orders ${count === 1 ? 'is' : 'are'}`;
+  return orders.length === 1 ? 'This order' : `${formatInteger(count)} of these orders`;
 }
 
 function addUnpaidWarning(message: string, orders: Orders): string {
   const unpaidCount = orders.filter(mayBeUnpaid).length;
   if (unpaidCount === 0) return message;
-  return `${describeSubset(unpaidCount, orders)} possibly not paid yet. ${message}`;
+  return `${describeSubset(unpaidCount, orders)} may not be paid yet. ${message}`;
 }
 
 function getCancelLabel(orders: Orders): string {
@@ -45,7 +44,7 @@ export function getStatusConfirmation(
       return {
         title: `Complete ${subject}?`,
         message: addUnpaidWarning(
-          `Your store sends ${customer} its “order complete” email.`,
+          `Your store will email ${customer} that the order is complete.`,
           orders,
         ),
         confirmLabel: isSingle ? 'Complete order' : 'Complete orders',
@@ -71,17 +70,23 @@ export function getStatusConfirmation(
 
 /** Every confirmation that a change needs, in order. Cancelling a completed order needs two. */
 function listStatusConfirmations(
-  orders: Orders,
+  selectedOrders: Orders,
   status: SelectableOrderStatus,
 ): ConfirmationOptions[] {
+  const orders = listOrdersToChange(selectedOrders, status);
   const firstConfirmation = getStatusConfirmation(orders, status);
+  const skippedCount = selectedOrders.length - orders.length;
+  if (skippedCount > 0) {
+    firstConfirmation.message += ` This skips ${formatCount(skippedCount, 'order')} already ${describeStatusChange(status)}.`;
+  }
+
   const completedCount = orders.filter(order => order.status === 'completed').length;
   if (status !== 'cancelled' || completedCount === 0) return [firstConfirmation];
 
   return [
     firstConfirmation,
     {
-      title: `${describeSubset(completedCount, orders)} already completed`,
+      title: `${describeSubset(completedCount, orders)} ${completedCount === 1 ? 'is' : 'are'} already completed`,
       message: 'The items may have shipped. Cancelling still puts them back into stock.',
       confirmLabel: 'Cancel anyway',
       cancelLabel: getCancelLabel(orders),

@@ -8,6 +8,7 @@ import { useConfirmation } from '../../ui/components/useConfirmation';
 import { isStoreWideError, runBulkChange, type BulkResult } from './bulkStatusChange';
 import { replaceCachedOrder } from './cacheUpdates';
 import { describeStatusChange } from './orders.labels';
+import { listOrdersToChange } from './orders.rules';
 import type { OrderSummary, SelectableOrderStatus } from './orders.schema';
 import { updateOrderStatus } from './orders.service';
 import { confirmStatusChange } from './statusConfirmations';
@@ -33,7 +34,7 @@ export interface BulkStatusChange {
   retry: () => void;
   stop: () => void;
   closeSheet: () => void;
-  /** Returns why the latest run left a selected order unchanged. */
+  /** Returns why the latest run left `order` unchanged. */
   findFailure: (order: OrderSummary) => BulkResult | undefined;
 }
 
@@ -42,9 +43,13 @@ export function useBulkStatusChange(selection: OrderSelection): BulkStatusChange
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const showToast = useToast();
   const [run, setRun] = useState<BulkRun | null>(null);
+  const [failures, setFailures] = useState<BulkResult[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isStopping, setIsStopping] = useState(false);
   const activeController = useRef<AbortController | null>(null);
+
+  // The rows' reasons end with the selection, while `run` stays for the sheet's closing animation.
+  if (!selection.isActive && failures.length > 0) setFailures([]);
 
   useEffect(() => () => activeController.current?.abort(), []);
 
@@ -73,15 +78,17 @@ export function useBulkStatusChange(selection: OrderSelection): BulkStatusChange
     cacheStore.getState().invalidate();
 
     const remainingResults = results.filter(result => result.outcome !== 'changed');
+    setFailures(remainingResults);
     if (remainingResults.length === 0) selection.exit();
     else selection.selectOrders(remainingResults.map(result => result.order));
   }
 
   async function requestChange(status: SelectableOrderStatus): Promise<void> {
-    const orders = selection.selectedOrders.filter(order => order.status !== status);
+    const { selectedOrders } = selection;
+    const orders = listOrdersToChange(selectedOrders, status);
     if (orders.length === 0) {
       showToast(`Already ${describeStatusChange(status)}`);
-    } else if (await confirmStatusChange(orders, status, requestConfirmation)) {
+    } else if (await confirmStatusChange(selectedOrders, status, requestConfirmation)) {
       await sendChanges(
         status,
         orders.map(order => ({ order, outcome: 'notSent' })),
@@ -90,10 +97,9 @@ export function useBulkStatusChange(selection: OrderSelection): BulkStatusChange
   }
 
   function findFailure(order: OrderSummary): BulkResult | undefined {
-    if (!run || run.isRunning || !selection.isSelected(order)) return undefined;
     // A reload can show that an unconfirmed change was saved.
-    if (order.status === run.status) return undefined;
-    return run.results.find(result => result.order.id === order.id && result.outcome !== 'changed');
+    if (order.status === run?.status) return undefined;
+    return failures.find(result => result.order.id === order.id);
   }
 
   const storeError = run?.results.find(({ error }) => error && isStoreWideError(error))?.error;

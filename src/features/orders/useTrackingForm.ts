@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import type { Mutation } from '../../core/cache/useApiMutation';
 import { trackingFormSchema, type TrackingFormValues } from './orderForms.schema';
@@ -65,6 +66,8 @@ export function useTrackingForm(mutation: Mutation<OrderStatusChange, Order>): T
       return;
     }
 
+    // The keyboard would leave no room for an error.
+    Keyboard.dismiss();
     const outcome = await mutation.mutate({
       status: 'completed',
       expectedStatus: order.status,

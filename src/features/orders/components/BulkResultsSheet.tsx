@@ -9,6 +9,7 @@ import { Divider } from '../../../ui/components/Divider';
 import { Icon } from '../../../ui/components/Icon';
 import { ProgressBar } from '../../../ui/components/ProgressBar';
 import { spacing } from '../../../ui/tokens';
+import { EditSheet } from '../../connection/components/EditSheet';
 import {
   describeChangedCount,
   describeRemainingCounts,
@@ -19,7 +20,6 @@ import { countOutcome, isRetryable, type BulkResult } from '../bulkStatusChange'
 import { getCustomerDisplayName } from '../orders.rules';
 import type { BulkRun, BulkStatusChange } from '../useBulkStatusChange';
 import { BulkOutcomeText } from './BulkOutcomeText';
-import { EditSheet } from './EditSheet';
 
 interface BulkResultsSheetProps {
   bulkChange: BulkStatusChange;

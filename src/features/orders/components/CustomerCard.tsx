@@ -20,7 +20,7 @@ export function CustomerCard({ customer }: Pick<Order, 'customer'>): ReactElemen
   return (
     <Card style={isCompactLayout ? undefined : styles.row}>
       <View style={styles.text}>
-        <AppText variant="rowTitle" selectable>
+        <AppText variant="rowTitle" numberOfLines={4} selectable>
           {getCustomerDisplayName(name)}
         </AppText>
         {(contactLines.length > 0 ? contactLines : ['No email or phone number']).map(line => (

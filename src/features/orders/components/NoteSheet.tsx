@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useIsOffline } from '../../../core/session/storeSession.context';
 import { Banner } from '../../../ui/components/Banner';
@@ -8,10 +9,10 @@ import { Button } from '../../../ui/components/Button';
 import { FormTextField } from '../../../ui/components/FormTextField';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import { useToast } from '../../../ui/components/Toast';
+import { EditSheet } from '../../connection/components/EditSheet';
 import { noteFormSchema } from '../orderForms.schema';
 import type { OrderNoteInput } from '../orders.schema';
 import { useAddOrderNote } from '../useAddOrderNote';
-import { EditSheet } from './EditSheet';
 
 const audienceOptions = [
   { value: false, label: 'Private' },
@@ -51,6 +52,8 @@ export function NoteSheet({
   }
 
   async function saveNote(input: OrderNoteInput): Promise<void> {
+    // The keyboard would leave no room for an error.
+    Keyboard.dismiss();
     const outcome = await mutate(input);
     if (outcome.status !== 'succeeded') return;
     closeSheet();

@@ -52,21 +52,19 @@ export const OrderRow = memo(function OrderRow({
       {isSelecting && !lockedReason && <CheckMark isChecked={isSelected} />}
       {isSelecting && lockedReason && <Icon name="lock-closed-outline" size="lg" />}
       <View style={styles.content}>
-        <View style={isCompactLayout ? styles.stackedColumns : styles.columns}>
-          <View style={styles.identity}>
-            <AppText variant="rowTitle" numberOfLines={isCompactLayout ? 2 : 1}>
-              {getCustomerDisplayName(order.customerName)}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
-              {`#${order.number} · ${formatStoreTime(order.createdAt)} · ${formatCount(order.itemCount, 'item')}`}
-            </AppText>
-          </View>
-          <View style={isCompactLayout ? styles.stackedTrailing : styles.trailing}>
-            <AppText variant="rowTitle" isAmount>
-              {formatMoney(order.total, order.currency)}
-            </AppText>
-            <OrderStatusBadge status={order.status} label={order.statusLabel} />
-          </View>
+        <View style={!isCompactLayout && styles.line}>
+          <AppText variant="rowTitle" numberOfLines={isCompactLayout ? 2 : 1} style={styles.text}>
+            {getCustomerDisplayName(order.customerName)}
+          </AppText>
+          <AppText variant="rowTitle" isAmount>
+            {formatMoney(order.total, order.currency)}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.wrappingLine]}>
+          <AppText variant="secondary" color="textSecondary" style={styles.text}>
+            {`#${order.number} · ${formatStoreTime(order.createdAt)} · ${formatCount(order.itemCount, 'item')}`}
+          </AppText>
+          <OrderStatusBadge status={order.status} label={order.statusLabel} />
         </View>
         {failure && <BulkOutcomeText result={failure} />}
       </View>
@@ -76,15 +74,14 @@ export const OrderRow = memo(function OrderRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  content: { flex: 1, gap: spacing.xs },
-  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  stackedColumns: { gap: spacing.xs },
-  identity: { flexShrink: 1, gap: spacing.xs },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: spacing.xxs },
-  stackedTrailing: {
+  content: { flex: 1, gap: spacing.xxs },
+  line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
+  // A long status label moves to its own line instead of being truncated.
+  wrappingLine: { flexWrap: 'wrap', rowGap: spacing.xs },
+  text: { flexShrink: 1 },
 });

@@ -6,11 +6,11 @@ import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { FormTextField } from '../../../ui/components/FormTextField';
 import { TextButton } from '../../../ui/components/TextButton';
+import { EditSheet } from '../../connection/components/EditSheet';
 import type { TrackingFormValues } from '../orderForms.schema';
 import type { OrderSummary } from '../orders.schema';
 import { getStatusConfirmation } from '../statusConfirmations';
 import type { StatusChangeFlow } from '../useOrderStatusChange';
-import { EditSheet } from './EditSheet';
 
 function getSheetText(order: OrderSummary): Record<'title' | 'message' | 'confirmLabel', string> {
   if (order.status === 'completed') {
@@ -23,7 +23,7 @@ function getSheetText(order: OrderSummary): Record<'title' | 'message' | 'confir
   const confirmation = getStatusConfirmation([order], 'completed');
   return {
     ...confirmation,
-    message: `${confirmation.message} Tracking is optional, and goes in it.`,
+    message: `${confirmation.message} Any tracking goes in that email.`,
   };
 }
 
@@ -35,7 +35,12 @@ export function TrackingSheet({ flow }: { flow: StatusChangeFlow }): ReactElemen
   if (order === null) return null;
 
   const { title, message, confirmLabel } = getSheetText(order);
-  const fieldProps = { control: form.control, autoCorrect: false, readOnly: flow.isPending };
+  const fieldProps = {
+    control: form.control,
+    placeholder: order.status === 'completed' ? undefined : 'Optional',
+    autoCorrect: false,
+    readOnly: flow.isPending,
+  };
 
   function renderPasteButton(name: keyof TrackingFormValues, fieldLabel: string): ReactElement {
     async function pasteText(): Promise<void> {
