@@ -7,10 +7,10 @@
  * License: GPL-2.0-or-later
  * License URI: https://www.gnu.org/licenses/gpl-2.0.html
  * Text Domain: tillside-connect
- * Requires at least: 6.5
+ * Requires at least: 6.7
  * Requires PHP: 7.4
  * Requires Plugins: woocommerce
- * WC requires at least: 9.0
+ * WC requires at least: 9.9
  * WC tested up to: 11.4
  */
 
