@@ -22,6 +22,7 @@ import {
   isLowStock,
   isOutOfStock,
   listVariationStockLevels,
+  removeStockTracking,
 } from './stock';
 
 export const DEFAULT_LOW_STOCK_THRESHOLD = 5;
@@ -104,7 +105,9 @@ export function serializeVariation(
   variationRecord: VariationRecord,
 ): Variation {
   const product = applyStockSetting(store, productRecord);
-  const variation = product.variations.find(({ id }) => id === variationRecord.id)!;
+  const variation = store.settings.isStockManagementEnabled
+    ? variationRecord
+    : removeStockTracking(variationRecord);
   return {
     id: variation.id,
     attributes: variation.attributes,

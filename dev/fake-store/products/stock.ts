@@ -26,7 +26,7 @@ export function getStockLevel(owner: SellableRecord): StockLevel {
   return { stockQuantity: owner.stockQuantity, stockStatus };
 }
 
-function withoutTracking<Sellable extends SellableRecord>(sellable: Sellable): Sellable {
+export function removeStockTracking<Sellable extends SellableRecord>(sellable: Sellable): Sellable {
   return { ...sellable, ...getStockLevel(sellable), manageStock: false };
 }
 
@@ -34,7 +34,7 @@ function withoutTracking<Sellable extends SellableRecord>(sellable: Sellable): S
 export function applyStockSetting(store: FakeStore, product: ProductRecord): ProductRecord {
   return store.settings.isStockManagementEnabled
     ? product
-    : { ...withoutTracking(product), variations: product.variations.map(withoutTracking) };
+    : { ...removeStockTracking(product), variations: product.variations.map(removeStockTracking) };
 }
 
 export function listVariationStockLevels(product: ProductRecord): StockLevel[] {
