@@ -64,6 +64,7 @@ final class Plugin {
 			new Auth\AuthModule(),
 			new Rest\RestModule(),
 			new Store\StoreModule(),
+			new Sales\SalesModule(),
 			new Products\ProductsModule(),
 			new Orders\OrdersModule(),
 			new Payments\PaymentsModule(),
