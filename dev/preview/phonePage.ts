@@ -9,7 +9,7 @@ export function collectPageErrors(page: Page): string[] {
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => {
     // The awkward demo store lists a broken image on purpose.
-    const isBrokenImage = /\.(png|jpe?g)$/.test(message.location().url);
+    const isBrokenImage = /\/images\/.+\/(thumbnail|full)$/.test(message.location().url);
     if (message.type() === 'error' && !isBrokenImage) {
       errors.push(`${message.text()} (${message.location().url})`);
     }

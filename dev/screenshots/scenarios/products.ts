@@ -4,7 +4,6 @@ import type { Page } from '@playwright/test';
 
 import type { StackRoute } from '../../fake-platform/createNavigationState';
 import type { FakeStore, Fault } from '../../fake-store';
-import { serializeProductSummary } from '../../fake-store/products/product.serializer';
 import { createListStateScenarios, createLoadStateScenarios } from '../createStateScenarios';
 import type { Scenario, ScenarioContext } from '../scenario';
 
@@ -23,10 +22,7 @@ function findProduct(store: FakeStore, name: string): FakeStore['products'][numb
 }
 
 function createDetailRoutes(name: string): Scenario['routes'] {
-  return store => {
-    const summary = serializeProductSummary(store, findProduct(store, name), 5);
-    return [{ name: 'ProductDetail', params: { productId: summary.id, summary } }];
-  };
+  return store => [{ name: 'ProductDetail', params: { productId: findProduct(store, name).id } }];
 }
 
 function createEditorRoutes(name: string): Scenario['routes'] {
@@ -121,6 +117,12 @@ const shirtRoutes = createDetailRoutes('Linen Shirt');
 
 const detailScenarios: Scenario[] = [
   ...createLoadStateScenarios({ name: 'detail', routes: mugRoutes }),
+  {
+    name: 'detail-from-row',
+    routes: listRoutes,
+    faults: [{ kind: 'hold', route: '/products/:id' }],
+    runSteps: ({ page }) => page.getByText('Stoneware Mug').click(),
+  },
   { name: 'detail-variations', routes: shirtRoutes, height: FULL_HEIGHT },
   { name: 'detail-shared-stock', routes: createDetailRoutes('Work Apron'), height: FULL_HEIGHT },
   ...Object.entries({

@@ -44,6 +44,13 @@ export function usePhotoUploads(
   // A retry must send the same bytes, or the store would not recognize it as a repeat.
   const jpegByKey = useRef(new Map<string, { uri: string; byteCount: number }>());
 
+  // Key re-entry replaces the client, which makes the previous client's failures obsolete.
+  const [uploadClient, setUploadClient] = useState(client);
+  if (uploadClient !== client) {
+    setUploadClient(client);
+    setUploadByKey({});
+  }
+
   useEffect(() => () => activeController.current?.abort(), []);
 
   function setUpload(key: string, upload: PhotoUpload): void {

@@ -1,4 +1,4 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -6,7 +6,7 @@ import type { ApiError } from '../../core/api/ApiError';
 import { useToast } from '../../ui/components/Toast';
 import { useLeaveConfirmation } from '../../ui/components/useLeaveConfirmation';
 import type { ProductFormValues } from './productForm.schema';
-import type { Product, ProductUpdate } from './products.schema';
+import type { Product, ProductUpdate, StockLevel } from './products.schema';
 import { useDeleteProduct } from './useDeleteProduct';
 import { usePhotoUploads, type PhotoUploads } from './usePhotoUploads';
 import { useProductForm } from './useProductForm';
@@ -18,6 +18,7 @@ interface ProductEditor {
   uploads: PhotoUploads;
   activity: 'uploading' | 'saving' | 'deleting' | null;
   error: ApiError | null;
+  conflictingLevel: StockLevel | null;
   /** Validates the fields, uploads the new photos, saves, and closes the editor. */
   saveProduct: () => void;
   deleteProduct: (productId: number) => void;
@@ -60,6 +61,7 @@ export function useProductEditor(initialProduct: Product | null): ProductEditor 
     uploads,
     activity: getActivity(),
     error: deletion.error ?? saving.error,
+    conflictingLevel: saving.conflictingLevel,
     async saveProduct() {
       deletion.clearError();
       const isSaved = await saving.submit(() => uploads.uploadPhotos(form.getValues('photos')));

@@ -14,7 +14,6 @@ import type { ApiError } from '../../core/api/ApiError';
 import type { ApiClient } from '../../core/api/createApiClient';
 import type { CacheWriter } from '../../core/cache/cache.store';
 import { useApiMutation } from '../../core/cache/useApiMutation';
-import { formatInteger } from '../../core/format/formatCount';
 import { hasStockConflict, mergeStoreValues, pickChangedValues } from './formChanges';
 import type { PriceAndStockValues } from './priceAndStockForm.schema';
 import type { StockLevel } from './products.schema';
@@ -37,13 +36,11 @@ export interface RecordForm<Baseline, Values extends PriceAndStockValues, Update
   record: Baseline;
   /** Validates, runs `prepare`, and saves unless that resolves to false. Resolves to true once saved. */
   submit: (prepare?: () => Promise<boolean>) => Promise<boolean>;
-  /** The failure of the latest save, unless the fields show all of it. */
+  /** The failure of the latest save, unless the fields or `conflictingLevel` explain it. */
   error: ApiError | null;
+  /** The store's stock, when it has changed under an edited quantity. */
+  conflictingLevel: StockLevel | null;
   clearError: () => void;
-}
-
-function describeStockConflict({ stockQuantity }: StockLevel): string {
-  return `The store now has ${formatInteger(stockQuantity ?? 0)} in stock. Check your quantity, then save again.`;
 }
 
 /** A form over a product or a variation that saves only the edited fields and never loses an edit. */
@@ -61,6 +58,7 @@ export function useRecordForm<
   updateCache,
 }: RecordFormOptions<Baseline, Saved, Values, Update>): RecordForm<Baseline, Values, Update> {
   const [record, setRecord] = useState(initialRecord);
+  const [conflictingLevel, setConflictingLevel] = useState<StockLevel | null>(null);
   const form = useForm<Values, unknown, Update>({
     defaultValues: getValues(record) as DefaultValues<Values>,
     resolver: zodResolver(createSchema(record)),
@@ -119,17 +117,23 @@ export function useRecordForm<
       hasStockConflict(getValues(baseline), sentChanges.current, getValues(storeRecord));
     rebaseForm(storeRecord);
     if (isConflict) {
-      showFieldErrors({ stockQuantity: describeStockConflict(storeRecord) });
+      mutation.clearError();
+      setConflictingLevel(storeRecord);
       return false;
     }
     // An earlier attempt created or changed the record, so the remaining edits update that result.
     return saveChanges(storeRecord);
   }
 
+  function clearError(): void {
+    mutation.clearError();
+    setConflictingLevel(null);
+  }
+
   async function submit(prepare?: () => Promise<boolean>): Promise<boolean> {
     if (isSubmitting.current) return false;
     isSubmitting.current = true;
-    mutation.clearError();
+    clearError();
     let isSaved = false;
     await form.handleSubmit(async () => {
       Keyboard.dismiss();
@@ -149,6 +153,7 @@ export function useRecordForm<
     record,
     submit,
     error: isShownOnFields ? null : mutation.error,
-    clearError: mutation.clearError,
+    conflictingLevel,
+    clearError,
   };
 }

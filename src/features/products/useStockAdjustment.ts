@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import type { ApiError } from '../../core/api/ApiError';
 import { useApiMutation } from '../../core/cache/useApiMutation';
@@ -49,6 +50,7 @@ export function useStockAdjustment(
   });
 
   async function sendAdjustment({ quantityDelta }: StockAdjustment): Promise<void> {
+    Keyboard.dismiss();
     const outcome = await mutate(quantityDelta);
     if (outcome.status === 'succeeded') onAdjusted(outcome.result);
     if (outcome.status !== 'failed') return;

@@ -5,6 +5,7 @@ import { useOfflineReason } from '../../features/connection/useOfflineReason';
 import { ProductFacts } from '../../features/products/components/ProductFacts';
 import { ProductHeader } from '../../features/products/components/ProductHeader';
 import { ProductLinks } from '../../features/products/components/ProductLinks';
+import { ProductSkeleton } from '../../features/products/components/ProductSkeleton';
 import { StockCard } from '../../features/products/components/StockCard';
 import { useProductSheets } from '../../features/products/components/useProductSheets';
 import { VariationList } from '../../features/products/components/VariationList';
@@ -12,9 +13,10 @@ import { isVariableProduct } from '../../features/products/products.rules';
 import { useProduct } from '../../features/products/useProduct';
 import type { RootScreenProps } from '../../navigation/root.routes';
 import { DisabledReason } from '../../ui/components/DisabledReason';
-import { SkeletonRows } from '../../ui/components/Skeleton';
 import { TextButton } from '../../ui/components/TextButton';
 import { useHeaderOptions } from '../../ui/components/useHeaderOptions';
+
+const SKELETON_PHOTO_HEIGHT = 320;
 
 export function ProductDetailScreen({
   navigation,
@@ -26,11 +28,11 @@ export function ProductDetailScreen({
   const offlineReason = useOfflineReason();
   const isDeleted = query.error?.kind === 'notFound';
   const isReadOnly = offlineReason !== null || isDeleted;
-  // After a failed first load, the photo would push the error off the screen.
-  const headerProduct = query.data ?? (query.error ? undefined : summary);
+  const hasLoadFailed = query.data === undefined && query.error !== null;
+  const headerProduct = query.data ?? summary;
 
   useHeaderOptions({
-    action: !isDeleted && (
+    action: !isDeleted && !hasLoadFailed && (
       <TextButton
         label="Edit"
         isDisabled={isReadOnly}
@@ -43,8 +45,11 @@ export function ProductDetailScreen({
     <>
       <QueryScrollView
         query={query}
-        header={headerProduct && <ProductHeader product={headerProduct} />}
-        skeleton={<SkeletonRows rowCount={headerProduct ? 3 : 8} />}
+        // After a failed first load, the photo would push the error off the screen.
+        header={
+          headerProduct && <ProductHeader product={headerProduct} isPhotoHidden={hasLoadFailed} />
+        }
+        skeleton={<ProductSkeleton photoHeight={summary ? undefined : SKELETON_PHOTO_HEIGHT} />}
       >
         {product => (
           <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CheckMark } from '../../../ui/components/CheckMark';
 import { Divider } from '../../../ui/components/Divider';
 import { Icon } from '../../../ui/components/Icon';
 import { InfoRow } from '../../../ui/components/InfoRow';
@@ -29,7 +30,6 @@ export function CategoryRow({
 }: CategoryRowProps): ReactElement {
   const indentLevel = isSearchResult ? 0 : Math.min(ancestorNames.length, MAX_INDENT_LEVEL);
   const path = ancestorNames.join(' › ');
-  const checkedIcon = role === 'checkbox' ? 'checkbox' : 'checkmark-circle';
 
   return (
     <Touchable
@@ -46,13 +46,7 @@ export function CategoryRow({
         leading={
           indentLevel > 0 && <Icon name="return-down-forward" size="sm" color="inputBorder" />
         }
-        trailing={
-          isChecked ? (
-            <Icon name={checkedIcon} size="lg" />
-          ) : (
-            role === 'checkbox' && <Icon name="square-outline" size="lg" color="inputBorder" />
-          )
-        }
+        trailing={(isChecked || role === 'checkbox') && <CheckMark isChecked={isChecked} />}
         style={styles.row}
       />
       <Divider />

@@ -45,8 +45,8 @@ export function PhotoStrip({
   const columnCount = photos.length < COLUMN_COUNT ? COLUMN_COUNT : SCROLLING_COLUMN_COUNT;
   const size = Math.floor(rowWidth / columnCount) - spacing.sm;
 
-  function revealAddedPhotos(): void {
-    if (photos.at(-1)?.imageId === null) list.current?.scrollToEnd();
+  function revealAddedPhotos(contentWidth: number): void {
+    if (photos.at(-1)?.imageId === null) list.current?.scrollToOffset({ offset: contentWidth });
   }
 
   return (

@@ -48,7 +48,7 @@ function PriceField({ name, label, hint }: PriceFieldProps): ReactElement {
       label={label}
       hint={hint}
       error={fieldState.error?.message}
-      placeholder={name === 'salePrice' ? 'None' : undefined}
+      placeholder={name === 'salePrice' ? 'Optional' : undefined}
       prefix={isSymbolFirst ? symbol : undefined}
       trailing={
         !isSymbolFirst && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../../core/session/storeSession.context';
 import { ActionBar } from '../../../ui/components/ActionBar';
@@ -8,12 +8,15 @@ import { Button } from '../../../ui/components/Button';
 import { FormLayout } from '../../../ui/components/FormLayout';
 import { spacing } from '../../../ui/tokens';
 import { HttpBanner } from '../../connection/components/ConnectionBanners';
+import { ErrorBanner } from '../../connection/components/ErrorBanner';
+import { OfflineNotice } from '../../connection/components/OfflineNotice';
 import type { Product } from '../products.schema';
 import { useProductEditor } from '../useProductEditor';
+import { FieldGroup } from './FieldGroup';
 import { PhotoFailureBanner } from './PhotoFailureBanner';
 import { PhotoSection } from './PhotoSection';
 import { ProductFields } from './ProductFields';
-import { SaveNotice } from './SaveNotice';
+import { StockConflictBanner } from './StockConflictBanner';
 
 const SAVE_LABELS = { uploading: 'Uploading photos…', saving: 'Saving…', deleting: 'Save' };
 
@@ -33,7 +36,9 @@ export function ProductForm({ initialProduct }: { initialProduct: Product | null
             notice={
               <>
                 {!isBusy && <PhotoFailureBanner uploadByKey={uploads.uploadByKey} />}
-                <SaveNotice error={editor.error} />
+                <StockConflictBanner level={editor.conflictingLevel} />
+                <ErrorBanner error={editor.error} />
+                <OfflineNotice />
               </>
             }
             primaryAction={
@@ -49,10 +54,9 @@ export function ProductForm({ initialProduct }: { initialProduct: Product | null
       >
         <HttpBanner />
         <PhotoSection uploads={uploads} isLocked={isBusy} />
-        {/* Text typed during a save would be lost when the editor closes. */}
-        <View pointerEvents={isBusy ? 'box-only' : 'auto'} style={styles.fields}>
+        <FieldGroup isLocked={isBusy}>
           <ProductFields product={editor.product} />
-        </View>
+        </FieldGroup>
         {initialProduct && (
           <Button
             label={isDeleting ? 'Deleting…' : 'Delete product'}
@@ -70,6 +74,5 @@ export function ProductForm({ initialProduct }: { initialProduct: Product | null
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.lg },
   deleteButton: { marginTop: spacing.sm },
 });

@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
 import { Badge } from '../../../ui/components/Badge';
-import { Icon } from '../../../ui/components/Icon';
-import { radius, spacing } from '../../../ui/tokens';
-import { createThemedStyles } from '../../../ui/useTheme';
+import { spacing } from '../../../ui/tokens';
 import { getProductStatusLabel, getProductTitle } from '../products.labels';
 import type { Product, ProductSummary } from '../products.schema';
-import { ProductCarousel, type CarouselPhoto } from './ProductCarousel';
+import type { CarouselPhoto } from './CarouselSlide';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { ProductCarousel } from './ProductCarousel';
 import { ProductPrice } from './ProductPrice';
 
 const LONG_TITLE_LENGTH = 60;
+const PLACEHOLDER_HEIGHT = 160;
+
+interface ProductHeaderProps {
+  product: Product | ProductSummary;
+  isPhotoHidden: boolean;
+}
 
 function getCarouselPhotos(product: Product | ProductSummary): CarouselPhoto[] {
   if ('images' in product) return product.images;
@@ -19,22 +25,15 @@ function getCarouselPhotos(product: Product | ProductSummary): CarouselPhoto[] {
 }
 
 /** The part of Product Detail that a list row is enough to draw. */
-export function ProductHeader({ product }: { product: Product | ProductSummary }): ReactElement {
-  const styles = useStyles();
+export function ProductHeader({ product, isPhotoHidden }: ProductHeaderProps): ReactElement {
   const photos = getCarouselPhotos(product);
   const title = getProductTitle(product);
 
   return (
     <>
-      {photos.length > 0 ? (
-        <ProductCarousel photos={photos} />
-      ) : (
-        <View style={styles.placeholder}>
-          <Icon name="image-outline" size="xl" color="inputBorder" />
-          <AppText variant="secondary" color="textSecondary">
-            No photos yet
-          </AppText>
-        </View>
+      {!isPhotoHidden && photos.length > 0 && <ProductCarousel photos={photos} />}
+      {!isPhotoHidden && photos.length === 0 && (
+        <PhotoPlaceholder label="No photos yet" height={PLACEHOLDER_HEIGHT} />
       )}
       <View style={styles.text}>
         <AppText variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'} role="heading">
@@ -52,14 +51,7 @@ export function ProductHeader({ product }: { product: Product | ProductSummary }
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  placeholder: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: 48,
-    borderRadius: radius.image,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   text: { gap: spacing.xs },
   priceRow: {
     flexDirection: 'row',
@@ -68,4 +60,4 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-}));
+});

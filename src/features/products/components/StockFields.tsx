@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStoreInfo } from '../../../core/session/storeSession.context';
 import { AppText } from '../../../ui/components/AppText';
@@ -32,20 +32,22 @@ export function StockFields({ untrackedDescription }: StockFieldsProps): ReactEl
   const initialStatus = useFormState<PriceAndStockValues>().defaultValues?.stockStatus;
 
   return (
-    <Card style={styles.card}>
-      {canTrackStock ? (
-        <SwitchRow
-          label="Track stock"
-          description={tracking.value ? undefined : untrackedDescription}
-          value={tracking.value}
-          onChange={tracking.onChange}
-        />
-      ) : (
-        <AppText variant="secondary" color="textSecondary">
-          Stock tracking is turned off in WooCommerce’s settings.
-        </AppText>
-      )}
-      {tracking.value && <QuantityField name="stockQuantity" />}
+    <View style={styles.fields}>
+      <Card style={[styles.card, tracking.value && styles.trackedCard]}>
+        {canTrackStock ? (
+          <SwitchRow
+            label="Track stock"
+            description={tracking.value ? undefined : untrackedDescription}
+            value={tracking.value}
+            onChange={tracking.onChange}
+          />
+        ) : (
+          <AppText variant="secondary" color="textSecondary">
+            Stock tracking is turned off in WooCommerce’s settings.
+          </AppText>
+        )}
+        {tracking.value && <QuantityField name="stockQuantity" />}
+      </Card>
       {!tracking.value && untrackedDescription === undefined && (
         <SegmentedControl
           options={STATUS_OPTIONS.filter(
@@ -55,10 +57,12 @@ export function StockFields({ untrackedDescription }: StockFieldsProps): ReactEl
           onChange={status.onChange}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  fields: { gap: spacing.sm },
+  card: { gap: spacing.xs, paddingVertical: spacing.sm },
+  trackedCard: { paddingBottom: spacing.md },
 });

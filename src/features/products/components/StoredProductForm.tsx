@@ -4,6 +4,9 @@ import { FormLayout } from '../../../ui/components/FormLayout';
 import { QueryPlaceholder } from '../../connection/components/QueryPlaceholder';
 import { useProduct } from '../useProduct';
 import { ProductForm } from './ProductForm';
+import { ProductSkeleton } from './ProductSkeleton';
+
+const SKELETON_PHOTO_HEIGHT = 100;
 
 /** Loads a product once. The form then stays mounted, even when the cached product expires. */
 export function StoredProductForm({ productId }: { productId: number }): ReactElement {
@@ -15,7 +18,10 @@ export function StoredProductForm({ productId }: { productId: number }): ReactEl
     <ProductForm initialProduct={initialProduct} />
   ) : (
     <FormLayout>
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder
+        query={query}
+        skeleton={<ProductSkeleton photoHeight={SKELETON_PHOTO_HEIGHT} />}
+      />
     </FormLayout>
   );
 }

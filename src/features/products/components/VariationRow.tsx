@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentStore } from '../../../stores/connections.context';
 import { AppText } from '../../../ui/components/AppText';
 import { Badge } from '../../../ui/components/Badge';
+import { Chip } from '../../../ui/components/Chip';
 import { Divider } from '../../../ui/components/Divider';
 import { Icon } from '../../../ui/components/Icon';
-import { TextButton } from '../../../ui/components/TextButton';
 import { Thumbnail } from '../../../ui/components/Thumbnail';
 import { Touchable } from '../../../ui/components/Touchable';
 import { sizes, spacing } from '../../../ui/tokens';
@@ -64,12 +64,10 @@ export const VariationRow = memo(function VariationRow({
             </View>
           </View>
         </Touchable>
-        {isStockTracked(variation) && (
-          <TextButton
+        {isStockTracked(variation) && !isDisabled && (
+          <Chip
             label="Adjust"
             accessibilityLabel={`Adjust stock of ${title}`}
-            isLink
-            isDisabled={isDisabled}
             onPress={() => onAdjustStock(variation)}
           />
         )}
@@ -81,8 +79,9 @@ export const VariationRow = memo(function VariationRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  column: { alignItems: 'stretch' },
-  summary: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  column: { paddingBottom: spacing.sm },
+  // A row that cannot be edited is still read, so it is not dimmed.
+  summary: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, opacity: 1 },
   text: { flex: 1, gap: spacing.xxs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   title: { flexShrink: 1 },

@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { useIsOffline } from '../../../core/session/storeSession.context';
+import { Button } from '../../../ui/components/Button';
 import { useToast } from '../../../ui/components/Toast';
+import { EditSheet } from '../../connection/components/EditSheet';
 import { getVariationTitle } from '../products.labels';
 import { getVariationCapabilities } from '../products.rules';
 import type { Product, Variation } from '../products.schema';
 import { useVariationForm } from '../useVariationForm';
-import { EditSheet, type EditSheetState } from './EditSheet';
+import { FieldGroup } from './FieldGroup';
 import { PriceAndStockFields } from './PriceAndStockFields';
+import { StockConflictBanner } from './StockConflictBanner';
 
-interface VariationSheetProps extends EditSheetState {
+interface VariationSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
   product: Product;
   variation: Variation;
 }
@@ -17,33 +23,48 @@ interface VariationSheetProps extends EditSheetState {
 export function VariationSheet({
   product,
   variation,
-  ...sheetState
+  isVisible,
+  onClose,
 }: VariationSheetProps): ReactElement {
   const showToast = useToast();
-  const { form, record, submit, error } = useVariationForm(product, variation);
+  const isOffline = useIsOffline();
+  const { form, record, submit, error, conflictingLevel } = useVariationForm(product, variation);
+  const { isDirty, isSubmitting } = form.formState;
 
   async function saveVariation(): Promise<void> {
     if (!(await submit())) return;
     showToast('Variation saved');
-    sheetState.onClose();
+    onClose();
   }
 
   return (
     <EditSheet
-      {...sheetState}
+      isVisible={isVisible}
+      onRequestClose={onClose}
       title={getVariationTitle(variation)}
-      hasUnsavedChanges={form.formState.isDirty}
-      saveLabel="Save"
-      isSaving={form.formState.isSubmitting}
+      hasUnsavedChanges={isDirty}
+      isSaving={isSubmitting}
       error={error}
-      onSave={saveVariation}
+      footer={
+        <>
+          <StockConflictBanner level={conflictingLevel} />
+          <Button
+            label={isSubmitting ? 'Saving…' : 'Save'}
+            isLoading={isSubmitting}
+            isDisabled={isOffline}
+            onPress={saveVariation}
+          />
+        </>
+      }
     >
       <FormProvider {...form}>
-        <PriceAndStockFields
-          capabilities={getVariationCapabilities(product)}
-          sale={record}
-          untrackedDescription="Off: shares the product’s stock"
-        />
+        <FieldGroup isLocked={isSubmitting}>
+          <PriceAndStockFields
+            capabilities={getVariationCapabilities(product)}
+            sale={record}
+            untrackedDescription="Off: shares the product’s stock"
+          />
+        </FieldGroup>
       </FormProvider>
     </EditSheet>
   );

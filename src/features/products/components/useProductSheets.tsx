@@ -9,7 +9,7 @@ interface OpenedSheet {
   kind: 'stock' | 'variation';
   product: Product;
   variation?: Variation;
-  isOpen: boolean;
+  isVisible: boolean;
   /** Gives each opening a new form. */
   key: number;
 }
@@ -27,7 +27,9 @@ export function useProductSheets(product: Product | undefined): ProductSheets {
   const openSheet = useCallback(
     (kind: OpenedSheet['kind'], variation?: Variation) =>
       setOpenedSheet(previous =>
-        product ? { kind, product, variation, isOpen: true, key: (previous?.key ?? 0) + 1 } : null,
+        product
+          ? { kind, product, variation, isVisible: true, key: (previous?.key ?? 0) + 1 }
+          : null,
       ),
     [product],
   );
@@ -41,7 +43,7 @@ export function useProductSheets(product: Product | undefined): ProductSheets {
   );
 
   function renderSheet({ kind, key, variation, ...sheetProps }: OpenedSheet): ReactElement {
-    const onClose = (): void => setOpenedSheet(sheet => sheet && { ...sheet, isOpen: false });
+    const onClose = (): void => setOpenedSheet(sheet => sheet && { ...sheet, isVisible: false });
     return kind === 'variation' && variation ? (
       <VariationSheet key={key} {...sheetProps} variation={variation} onClose={onClose} />
     ) : (
