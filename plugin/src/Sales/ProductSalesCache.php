@@ -49,27 +49,28 @@ final class ProductSalesCache {
 
 	/** @param OrderGroups $sales The current sales of the timeline's period. */
 	public function get_product_sales( Timeline $timeline, OrderGroups $sales ): ProductSales {
-		$elapsed       = $timeline->get_elapsed();
-		$product_sales = new ProductSales();
+		$elapsed = $timeline->get_elapsed();
+		self::delete_range( 0, $elapsed->end - self::RETENTION_SECONDS );
+		$cached_totals = self::read_days( $elapsed );
 
+		$product_sales = new ProductSales();
 		foreach ( $timeline->get_days() as $day ) {
 			$day_sales = $sales->filter_by_time( $day );
 			if ( $day_sales->get_order_count() > 0 ) {
-				$checksum = "{$this->query->get_settings_key()}:{$day_sales->get_checksum()}";
-				$json     = $this->read_day( $day, $checksum ) ?? $this->rebuild_day( $day, $checksum, $elapsed->end );
+				$checksum = "{$day->start}:{$day->end}:{$this->query->get_settings_key()}:{$day_sales->get_checksum()}";
+				$json     = $cached_totals[ $checksum ] ?? $this->rebuild_day( $day, $checksum, $elapsed->end );
 				$product_sales->add_totals( json_decode( $json, true ) );
 			}
 		}
-		self::delete_range( 0, $elapsed->end - self::RETENTION_SECONDS );
 
 		return $product_sales;
 	}
 
-	private function read_day( TimeRange $day, string $checksum ): ?string {
-		return Database::get_value(
-			'SELECT product_totals FROM %i WHERE starts_at = %d AND ends_at = %d AND checksum = %s',
-			array( Schema::get_table_name( self::TABLE ), $day->start, $day->end, $checksum )
-		);
+	/** @return array<string|null> Product totals as JSON, by checksum. */
+	private static function read_days( TimeRange $range ): array {
+		$rows = Database::get_rows( 'SELECT checksum, product_totals FROM %i WHERE starts_at >= %d', array( Schema::get_table_name( self::TABLE ), $range->start ) );
+
+		return array_column( $rows, 'product_totals', 'checksum' );
 	}
 
 	/**

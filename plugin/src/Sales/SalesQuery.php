@@ -34,18 +34,21 @@ final class SalesQuery {
 		$orders        = $this->orders;
 		$statuses      = array_diff( array_keys( OrderStatuses::get_labels() ), self::UNREPORTED_STATUSES );
 		$boundary_list = implode( ', ', $boundaries );
+		$amount_query  = $orders->get_amount_query(
+			"{$orders->is_order} AND {$orders->get_status_condition( $statuses )}
+			AND {$orders->get_created_range_condition( min( $boundaries ), max( $boundaries ) )}"
+		);
 
 		// INTERVAL() is a binary search. It needs no MySQL time zone tables, which hosts often leave empty.
+		// Grouping by binary strings avoids a Unicode collation for every row.
 		$rows = Database::get_rows(
-			"SELECT INTERVAL(TIMESTAMPDIFF(SECOND, TIMESTAMP '1970-01-01 00:00:00', {$orders->created_at}), {$boundary_list}) - 1 AS interval_index,
-				{$orders->status} AS order_status,
-				{$orders->currency} AS order_currency,
+			"SELECT INTERVAL(TIMESTAMPDIFF(SECOND, TIMESTAMP '1970-01-01 00:00:00', created_at), {$boundary_list}) - 1 AS interval_index,
+				CAST(status AS BINARY) AS order_status,
+				CAST(currency AS BINARY) AS order_currency,
 				COUNT(*) AS order_count,
-				SUM(ROUND({$orders->total}, {$this->decimals})) AS total,
-				SUM(CRC32(CONCAT_WS(' ', {$orders->id}, {$orders->modified_at}))) AS checksum
-			FROM {$orders->table}
-			WHERE {$orders->is_order} AND {$orders->get_status_condition( $statuses )}
-				AND {$orders->get_created_range_condition( min( $boundaries ), max( $boundaries ) )}
+				SUM(ROUND(total, {$this->decimals})) AS total,
+				SUM(CRC32(CONCAT_WS(' ', id, modified_at))) AS checksum
+			FROM ({$amount_query}) AS order_amounts
 			GROUP BY interval_index, order_status, order_currency"
 		);
 

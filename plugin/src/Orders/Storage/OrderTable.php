@@ -96,6 +96,14 @@ abstract class OrderTable {
 	}
 
 	/**
+	 * Returns a query for the `id`, `status`, `created_at`, `modified_at`, `currency` and `total` of
+	 * thousands of rows, for use as a derived table.
+	 *
+	 * @param string $condition Selects the rows.
+	 */
+	abstract public function get_amount_query( string $condition ): string;
+
+	/**
 	 * Returns a query for the ids of the orders that hold one of the values under one of the meta keys.
 	 *
 	 * @param string[] $keys   Meta keys.
