@@ -12,8 +12,8 @@ test('9. Reply to a ticket', async () => {
   await user.type(await screen.findByLabelText('Reply'), 'Shipped today');
   await user.press(screen.getByRole('button', { name: 'Send' }));
 
-  expect(await screen.findByLabelText('You: Shipped today')).toBeVisible();
   await waitFor(() => expect(screen.queryByText('Sending…')).toBeNull());
+  expect(screen.getByLabelText('You: Shipped today')).toBeVisible();
 
   await goBack();
   await user.press(await screen.findByText('Where is my parcel?'));

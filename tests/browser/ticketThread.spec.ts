@@ -27,3 +27,12 @@ test('a reply that is sent while scrolled back comes into view', async ({ page }
 
   await expect(page.getByLabel('You: Shipped today', { exact: true })).toBeInViewport({ ratio: 1 });
 });
+
+test('the last message stays in view when a keyboard shrinks the thread', async ({ page }) => {
+  const lastMessage = await openLongThread(page);
+  await expect(lastMessage).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(lastMessage).toBeInViewport({ ratio: 1 });
+});

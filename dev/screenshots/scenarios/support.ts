@@ -11,7 +11,7 @@ const REPLY_ROUTE = 'POST /tickets/:id/messages';
 const STATUS_ROUTE = 'POST /tickets/:id/status';
 
 function createThreadRoutes(store: FakeStore): StackRoute[] {
-  return [...listRoutes, { name: 'TicketThread', params: { ticketId: store.tickets[0]!.id } }];
+  return [...listRoutes, { name: 'TicketThread', params: { ticketId: store.tickets[0]?.id } }];
 }
 
 function createThreadScenario(name: string, options: Partial<Scenario>): Scenario {
@@ -32,7 +32,7 @@ function closeTicket({ page }: { page: Page }): Promise<void> {
 }
 
 function createLongThreadRoutes(store: FakeStore): StackRoute[] {
-  const ticketId = store.tickets.find(({ messages }) => messages.length === 500)!.id;
+  const ticketId = store.tickets.find(({ messages }) => messages.length === 500)?.id;
   return [{ name: 'TicketThread', params: { ticketId } }];
 }
 
@@ -54,6 +54,10 @@ export const scenarios: Scenario[] = [
   },
   ...createLoadStateScenarios({ name: 'thread', routes: createThreadRoutes }),
   { name: 'thread-500-messages', routes: createLongThreadRoutes, savedStoreNames: ['awkward'] },
+  createThreadScenario('long-messages', {
+    prepareStore: ({ tickets: [ticket] }) =>
+      ticket?.messages.forEach(message => (message.body = `${message.body} `.repeat(12))),
+  }),
   createThreadScenario('sending', {
     faults: [{ kind: 'hold', route: REPLY_ROUTE }],
     runSteps: sendReply,

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ApiError } from '../../core/api/ApiError';
 import { createSessionValue } from '../../core/session/createSessionValue';
 import type { Ticket } from './support.schema';
 
@@ -12,8 +11,7 @@ export interface PendingReply {
   body: string;
   /** The thread's last message when the reply was written. */
   precedingMessageId: number;
-  /** Null while a request is running. */
-  error: ApiError | null;
+  status: 'sending' | 'failed';
 }
 
 interface RepliesState {
@@ -22,7 +20,7 @@ interface RepliesState {
   setDraft(ticketId: number, draft: string): void;
   /** A new reply also clears its ticket's draft; a retried one does not. */
   markSending(reply: PendingReply): void;
-  markFailed(replyId: string, error: ApiError): void;
+  markFailed(replyId: string): void;
   removeReply(replyId: string): void;
   /** Puts the reply's text before the current draft, so that neither is lost. */
   moveToDraft(reply: PendingReply): void;
@@ -42,10 +40,10 @@ function isSavedIn(ticket: Ticket, reply: PendingReply): boolean {
 
 function createRepliesStore(): StoreApi<RepliesState> {
   return createStore<RepliesState>((set, get) => {
-    function setError(replyId: string, error: ApiError | null): void {
+    function setStatus(replyId: string, status: PendingReply['status']): void {
       set({
         pendingReplies: get().pendingReplies.map(reply =>
-          reply.id === replyId ? { ...reply, error } : reply,
+          reply.id === replyId ? { ...reply, status } : reply,
         ),
       });
     }
@@ -60,14 +58,16 @@ function createRepliesStore(): StoreApi<RepliesState> {
 
       markSending(reply) {
         if (get().pendingReplies.some(({ id }) => id === reply.id)) {
-          setError(reply.id, null);
+          setStatus(reply.id, 'sending');
         } else {
           set({ pendingReplies: [...get().pendingReplies, reply] });
           get().setDraft(reply.ticketId, '');
         }
       },
 
-      markFailed: setError,
+      markFailed(replyId) {
+        setStatus(replyId, 'failed');
+      },
 
       removeReply(replyId) {
         set({ pendingReplies: get().pendingReplies.filter(({ id }) => id !== replyId) });

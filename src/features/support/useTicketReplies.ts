@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { toApiError } from '../../core/api/ApiError';
+import type { ApiError } from '../../core/api/ApiError';
 import { useApiMutation } from '../../core/cache/useApiMutation';
 import { usePlatformServices } from '../../core/platform/platformServices.context';
 import { useIsOffline } from '../../core/session/storeSession.context';
@@ -15,6 +15,8 @@ export interface TicketReplies {
   pendingReplies: PendingReply[];
   /** False while offline, and while a reply is being sent, which keeps replies in order. */
   canSend: boolean;
+  /** The failure of the last attempt on this screen, while a reply is unsent. */
+  error: ApiError | null;
   sendReply: (draft: string) => void;
   retryReply: (reply: PendingReply) => void;
   editReply: (reply: PendingReply) => void;
@@ -32,12 +34,12 @@ export function useTicketReplies(ticket: Ticket): TicketReplies {
   );
 
   // These callbacks also run after the screen has closed, so they record the outcome themselves.
-  const { mutate, isPending } = useApiMutation({
+  const { mutate, isPending, error } = useApiMutation({
     send: (client, reply: PendingReply) => {
       markSending(reply);
-      return sendTicketReply(client, reply.ticketId, reply.body, reply.id).catch(error => {
-        markFailed(reply.id, toApiError(error));
-        throw error;
+      return sendTicketReply(client, reply.ticketId, reply.body, reply.id).catch(thrownError => {
+        markFailed(reply.id);
+        throw thrownError;
       });
     },
     updateCache: (cache, message, reply) => {
@@ -50,14 +52,15 @@ export function useTicketReplies(ticket: Ticket): TicketReplies {
 
   return {
     pendingReplies,
-    canSend: !isOffline && !isPending && pendingReplies.every(reply => reply.error !== null),
+    canSend: !isOffline && !isPending && pendingReplies.every(reply => reply.status === 'failed'),
+    error: pendingReplies.length > 0 ? error : null,
     sendReply: draft =>
       mutate({
         id: createUuid(),
         ticketId: ticket.id,
         body: draft.trim(),
         precedingMessageId: ticket.messages.at(-1)?.id ?? 0,
-        error: null,
+        status: 'sending',
       }),
     retryReply: mutate,
     editReply: moveToDraft,

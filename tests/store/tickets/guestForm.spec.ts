@@ -1,4 +1,4 @@
-import { listMail, setSimulations } from '../support/testStore';
+import { createStoreUrl, listMail, setSimulations } from '../support/testStore';
 import {
   createClientAddressHeader,
   expect,
@@ -186,4 +186,15 @@ test('one email address gets 10 attempts across networks', async ({ page }) => {
   await submitRequestForm(page, { order });
 
   await expect(page.getByRole('alert')).toContainText('Please try again in');
+});
+
+test('"Get help" on the order confirmation fills in the order number', async ({ page }) => {
+  const order = await createOrder();
+  await page.goto(
+    createStoreUrl(`/?pagename=checkout&order-received=${order.id}&key=${order.key}`),
+  );
+
+  await page.getByRole('link', { name: 'Get help' }).click();
+
+  await expect(page.getByLabel('Order number')).toHaveValue(order.number);
 });

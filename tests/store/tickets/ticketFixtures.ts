@@ -6,7 +6,7 @@ export function createUniqueEmail() {
 
 export async function createOrder(options: { customerId?: number; number?: string } = {}) {
   const email = createUniqueEmail();
-  const order = await requestAsAdministrator<{ id: number; number: string }>(
+  const order = await requestAsAdministrator<{ id: number; number: string; order_key: string }>(
     'POST',
     '/wc/v3/orders',
     {
@@ -15,7 +15,7 @@ export async function createOrder(options: { customerId?: number; number?: strin
       meta_data: options.number ? [{ key: '_order_number', value: options.number }] : [],
     },
   );
-  return { id: order.id, number: order.number, email };
+  return { id: order.id, number: order.number, key: order.order_key, email };
 }
 
 export async function trashOrder(orderId: number) {

@@ -48,7 +48,7 @@ export function PendingMessage({ reply, replies }: PendingMessageProps): ReactEl
 
   return (
     <MessageBubble variant="pending" body={reply.body}>
-      {reply.error === null ? (
+      {reply.status === 'sending' ? (
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
           Sending…
         </AppText>

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Query } from '../../../core/cache/useCachedQuery';
 import { getStoreDate } from '../../../core/format/formatStoreDate';
-import { AppText } from '../../../ui/components/AppText';
-import { spacing } from '../../../ui/tokens';
+import { sizes, spacing } from '../../../ui/tokens';
 import { useStoreFormat } from '../../connection/useStoreFormat';
 import type { OrderSummary } from '../../orders/orders.schema';
 import type { PendingReply } from '../replies.store';
@@ -17,8 +16,14 @@ import { CollapsedThreadHeader, ThreadHeader } from './ThreadHeader';
 
 type ThreadItem = TicketMessage | PendingReply;
 
-/** New messages scroll into view when the end is within this fraction of the viewport. */
+/** The list stays at its end while the end is within this fraction of the viewport. */
 const AUTOSCROLL_THRESHOLD = 0.3;
+
+/**
+ * With `initialScrollIndex`, FlashList omits the earlier items from its first frame. A thread that
+ * can fit on the screen therefore renders from its start and then scrolls to its end.
+ */
+const MAX_SHORT_THREAD_LENGTH = 12;
 
 interface MessageListProps {
   ticket: Ticket;
@@ -37,7 +42,7 @@ export function MessageList({
   const { formatDay } = useStoreFormat();
   const isAnimated = !useReducedMotion();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const isNearEnd = useRef(true);
   const [isHeaderCollapsed, setIsHeaderCollapsed] = useState(false);
   const { messages } = ticket;
   const { pendingReplies } = replies;
@@ -48,6 +53,21 @@ export function MessageList({
   useEffect(() => {
     if (lastReplyId !== undefined) listRef.current?.scrollToEnd({ animated: isAnimated });
   }, [lastReplyId, isAnimated]);
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isNearEnd.current = distanceToEnd <= AUTOSCROLL_THRESHOLD * layoutMeasurement.height;
+    setIsHeaderCollapsed(contentOffset.y > sizes.touchTarget);
+  }
+
+  // FlashList follows new items, but not a viewport that the keyboard or a banner shrinks.
+  function keepEndInView(): void {
+    if (isNearEnd.current) listRef.current?.scrollToEnd({ animated: false });
+  }
 
   function renderItem({ item, index }: { item: ThreadItem; index: number }): ReactElement {
     if (!('author' in item)) return <PendingMessage reply={item} replies={replies} />;
@@ -60,24 +80,20 @@ export function MessageList({
   }
 
   return (
-    <View style={styles.container}>
+    <View onLayout={keepEndInView} style={styles.container}>
       <FlashList
         ref={listRef}
         data={items}
         keyExtractor={item => String(item.id)}
         renderItem={renderItem}
-        initialScrollIndex={items.length - 1}
+        initialScrollIndex={items.length > MAX_SHORT_THREAD_LENGTH ? items.length - 1 : undefined}
+        onLoad={keepEndInView}
         maintainVisibleContentPosition={{
           autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
           animateAutoScrollToBottom: isAnimated,
         }}
-        ListHeaderComponent={
-          <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
-            <ThreadHeader ticket={ticket} onOpenOrder={onOpenOrder} />
-          </View>
-        }
-        ListFooterComponent={ticket.status === 'closed' ? <ClosedNotice /> : null}
-        onScroll={event => setIsHeaderCollapsed(event.nativeEvent.contentOffset.y > headerHeight)}
+        ListHeaderComponent={<ThreadHeader ticket={ticket} onOpenOrder={onOpenOrder} />}
+        onScroll={event => handleScroll(event.nativeEvent)}
         refreshing={query.isRefreshing}
         onRefresh={query.refresh}
         keyboardShouldPersistTaps="handled"
@@ -89,20 +105,7 @@ export function MessageList({
   );
 }
 
-function ClosedNotice(): ReactElement {
-  return (
-    <AppText variant="secondary" color="textSecondary" isCentered style={styles.closedNotice}>
-      This ticket is closed. It reopens if the customer writes again.
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },
-  closedNotice: {
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
 });

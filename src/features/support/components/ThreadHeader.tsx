@@ -62,7 +62,7 @@ export function ThreadHeader({ ticket, onOpenOrder }: ThreadHeaderProps): ReactE
   );
 }
 
-/** Keeps the subject and the order within reach once ThreadHeader has scrolled out of view. */
+/** Keeps the subject and the order within reach while ThreadHeader is scrolled out of view. */
 export function CollapsedThreadHeader({ ticket, onOpenOrder }: ThreadHeaderProps): ReactElement {
   const styles = useStyles();
   const { order } = ticket;

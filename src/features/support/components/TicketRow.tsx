@@ -78,7 +78,7 @@ function usePreview(ticket: TicketSummary): { text: string; isFailure: boolean }
   const repliesStore = useRepliesStore();
   const draft = useStore(repliesStore, state => state.draftByTicketId[ticket.id]?.trim());
   const failedReply = useStore(repliesStore, state =>
-    state.pendingReplies.find(reply => reply.ticketId === ticket.id && reply.error !== null),
+    state.pendingReplies.find(reply => reply.ticketId === ticket.id && reply.status === 'failed'),
   );
 
   if (failedReply) return { text: `Not sent: ${failedReply.body}`, isFailure: true };

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Query } from '../../../core/cache/useCachedQuery';
 import { useIsOffline } from '../../../core/session/storeSession.context';
+import { Banner } from '../../../ui/components/Banner';
 import { spacing } from '../../../ui/tokens';
 import { ConnectionBanners } from '../../connection/components/ConnectionBanners';
 import { ErrorBanner } from '../../connection/components/ErrorBanner';
@@ -36,7 +37,7 @@ export function TicketThread({
   // While the store is offline or failing, the connection banner already names the cause.
   const isCauseShown = useIsOffline() || query.error !== null;
   const statusError = isCauseShown ? null : statusChange.error;
-  const replyError = isCauseShown ? null : replies.pendingReplies.find(({ error }) => error)?.error;
+  const replyError = isCauseShown ? null : replies.error;
 
   return (
     // The negative offset lets the keyboard cover the reply box's safe-area padding.
@@ -50,6 +51,13 @@ export function TicketThread({
       <View style={styles.banners}>
         <ConnectionBanners query={query} />
         <ErrorBanner error={statusError} onRetry={statusChange.toggleStatus} />
+        {ticket.status === 'closed' && (
+          <Banner
+            tone="neutral"
+            icon="checkmark-done-outline"
+            title="Closed. It reopens if the customer writes again."
+          />
+        )}
         {/* An empty last child turns the gap into a bottom margin that exists only under a banner. */}
         <View />
       </View>
@@ -58,7 +66,7 @@ export function TicketThread({
         ticketId={ticket.id}
         canSend={replies.canSend}
         onSend={replies.sendReply}
-        notice={<ErrorBanner error={replyError ?? null} />}
+        notice={<ErrorBanner error={replyError} />}
       />
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 
 import {
   FakeStore,
@@ -10,25 +9,14 @@ import {
 } from '../../../../tests/support/renderApp';
 import { getButton, renderThread } from './renderThread';
 
-type Element = typeof screen.root;
-
-function getCellTop(element: Element): number {
-  return StyleSheet.flatten(element.props.style)?.top ?? getCellTop(element.parent!);
-}
-
-/** FlashList positions its cells absolutely, so the order of the tree is not the order on screen. */
-function sortTopToBottom(elements: Element[]) {
-  return [...elements].sort((first, second) => getCellTop(first) - getCellTop(second));
-}
-
 test('shows the messages in time order, each with its side', async () => {
   await renderThread({
     messages: [{ body: 'Any news?' }, { author: 'store', body: 'Soon' }, { body: 'Thanks' }],
   });
 
-  const labels = sortTopToBottom(screen.getAllByLabelText(/^(Customer|You): /)).map(
-    text => text.props['aria-label'],
-  );
+  const labels = screen
+    .getAllByLabelText(/^(Customer|You): /)
+    .map(text => text.props['aria-label']);
   expect(labels).toEqual(['Customer: Any news?', 'You: Soon', 'Customer: Thanks']);
 });
 
@@ -39,9 +27,7 @@ test("starts a day at the store's midnight", async () => {
     { store: new FakeStore({ timeZone: 'Pacific/Auckland' }) },
   );
 
-  const dayLabels = sortTopToBottom(screen.getAllByText(/, 2024$/)).map(
-    text => text.props.children,
-  );
+  const dayLabels = screen.getAllByText(/, 2024$/).map(text => text.props.children);
   expect(dayLabels).toEqual(['Jan 9, 2024', 'Jan 10, 2024']);
 });
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { submitConnectionKey } from '../../../../tests/support/connectSteps';
 import {
   expireRequestTimeout,
   FakeStore,
@@ -200,13 +201,16 @@ describe('a failed reply', () => {
     },
   );
 
-  test('offers key re-entry after a 401', async () => {
-    const { store, sendReply } = await renderThread();
+  test('outlasts key re-entry after a 401, which clears the error', async () => {
+    const { store, user, sendReply } = await renderThread();
     store.faults.add({ kind: 'keyRejected', route: REPLY_ROUTE });
-
     await sendReply('Shipped today');
 
-    expect(await screen.findByRole('button', { name: 'Enter key' })).toBeVisible();
+    await user.press(await screen.findByRole('button', { name: 'Enter key' }));
+    await submitConnectionKey(store.settings.connectionKey);
+
+    expect(await screen.findByRole('button', { name: 'Retry reply' })).toBeEnabled();
+    expect(screen.queryByText('Connection key rejected')).toBeNull();
   });
 
   test('says "Store not responding" after a timeout', async () => {
