@@ -45,7 +45,7 @@ final class OrderMatchQueries {
 		}
 
 		// Digits are usual in an email and rare in a name.
-		return null === $search->get_serial_number() ? $queries : array_reverse( $queries );
+		return array() === $search->get_integers() ? $queries : array_reverse( $queries );
 	}
 
 	/**
@@ -55,14 +55,14 @@ final class OrderMatchQueries {
 	 * @return list<int>
 	 */
 	private static function find_ids_by_number( OrderTable $orders, OrderSearch $search ): array {
-		$serial_number = $search->get_serial_number();
-		if ( null === $serial_number ) {
+		$integers = $search->get_integers();
+		if ( array() === $integers ) {
 			return array();
 		}
 
-		$rows    = Database::get_rows( $orders->get_meta_match_query( self::NUMBER_META_KEYS, array( $search->get_text(), (string) $serial_number ) ) );
+		$rows    = Database::get_rows( $orders->get_meta_match_query( self::NUMBER_META_KEYS, array( $search->get_text(), ...array_map( 'strval', $integers ) ) ) );
 		$matches = array_filter(
-			OrderRepository::find_records( array( $serial_number, ...array_map( 'intval', array_column( $rows, 'order_id' ) ) ) ),
+			OrderRepository::find_records( array( ...$integers, ...array_map( 'intval', array_column( $rows, 'order_id' ) ) ) ),
 			static fn( OrderRecord $record ): bool => $search->matches_order( $record->id, $record->number )
 		);
 

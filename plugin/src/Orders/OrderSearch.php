@@ -37,11 +37,15 @@ final class OrderSearch {
 	}
 
 	/**
-	 * Returns the last run of digits as an integer (57 for `FF-0057`), or null without one. Numbering plugins build a number
-	 * around the order id or a sequence value.
+	 * Returns each run of digits: 57 and 2027 for `FF-0057/2027`. Numbering plugins build a number around the order id or a
+	 * sequence value.
+	 *
+	 * @return list<int>
 	 */
-	public function get_serial_number(): ?int {
-		return 1 === preg_match( '/([0-9]+)[^0-9]*$/', $this->text, $matches ) ? (int) $matches[1] : null;
+	public function get_integers(): array {
+		preg_match_all( '/[0-9]+/', $this->text, $matches );
+
+		return array_map( 'intval', $matches[0] );
 	}
 
 	/**

@@ -37,15 +37,13 @@ final class OrderSerializer {
 		$tracking   = Tracking::find( $order );
 		$phone      = Text::decode_optional( $order->get_billing_phone() ) ?? Text::decode_optional( $order->get_shipping_phone() );
 
-		return self::serialize_summary( $record ) + self::serialize_totals( $order, $record->total, array_column( $line_items, 'total' ) ) + array(
+		return self::serialize_summary( $record ) + self::serialize_totals( $order, $record->total, array_column( $line_items, 'total' ) ) + self::serialize_addresses( $order ) + array(
 			'customer'       => array(
 				'id'    => $order->get_customer_id() > 0 ? $order->get_customer_id() : null,
 				'name'  => $record->get_customer_name(),
 				'email' => $record->customer_email,
 				'phone' => $phone,
 			),
-			'billing'        => self::serialize_address( $order->get_address( 'billing' ), $order->get_formatted_billing_address() ),
-			'shipping'       => self::serialize_address( $order->get_address( 'shipping' ), $order->get_formatted_shipping_address() ),
 			'lineItems'      => $line_items,
 			'couponCodes'    => array_map( static fn( WC_Order_Item_Coupon $coupon ): string => Text::decode( $coupon->get_code() ), array_values( $order->get_coupons() ) ),
 			'shippingMethod' => Text::decode_optional( $order->get_shipping_method() ),
@@ -88,6 +86,19 @@ final class OrderSerializer {
 			'taxTotal'           => $tax_total,
 			'roundingAdjustment' => Money::format( (float) Money::format( $total ) - array_sum( $charges ) + (float) $discount_total ),
 		);
+	}
+
+	/** @return array<string, mixed> */
+	private static function serialize_addresses( WC_Order $order ): array {
+		// WooCommerce 9.9 leaves this filter on after it sends an email, which would add the store's own country after a status change.
+		add_filter( 'woocommerce_formatted_address_force_country_display', '__return_false', PHP_INT_MAX );
+		$addresses = array(
+			'billing'  => self::serialize_address( $order->get_address( 'billing' ), $order->get_formatted_billing_address() ),
+			'shipping' => self::serialize_address( $order->get_address( 'shipping' ), $order->get_formatted_shipping_address() ),
+		);
+		remove_filter( 'woocommerce_formatted_address_force_country_display', '__return_false', PHP_INT_MAX );
+
+		return $addresses;
 	}
 
 	/**

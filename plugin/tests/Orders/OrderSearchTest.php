@@ -37,8 +37,8 @@ final class OrderSearchTest extends TestCase {
 		$this->assertFalse( ( new OrderSearch( 'FF-0057' ) )->matches_order( 57, 'FF-0003' ) );
 	}
 
-	public function test_reads_the_serial_number_from_the_last_digits() {
-		$this->assertSame( 57, ( new OrderSearch( '2027-0057-EU' ) )->get_serial_number() );
+	public function test_reads_each_run_of_digits() {
+		$this->assertSame( array( 57, 2027 ), ( new OrderSearch( 'FF-0057/2027' ) )->get_integers() );
 	}
 
 	/**
@@ -50,7 +50,7 @@ final class OrderSearchTest extends TestCase {
 		$this->assertSame( "o'neil@example.com", ( new OrderSearch( $text ) )->get_email() );
 	}
 
-	public function test_has_no_serial_number_without_digits() {
-		$this->assertNull( ( new OrderSearch( 'Mara' ) )->get_serial_number() );
+	public function test_reads_no_integer_from_a_name() {
+		$this->assertSame( array(), ( new OrderSearch( 'Mara' ) )->get_integers() );
 	}
 }

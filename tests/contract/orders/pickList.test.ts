@@ -12,6 +12,7 @@ const fixtures = setUpOrderFixtures(store);
 
 /** Older than any other test's orders, so these orders are among the oldest 200. */
 const OLD_DATE = new Date('2001-01-01T00:00:00Z');
+const BULK_FIXTURE_TIMEOUT_MS = 600_000;
 const NAME_SUFFIX = ` ${createUniqueWord()}`;
 
 function createProduct(name: string, fields: Partial<ProductFixture> = {}) {
@@ -142,14 +143,20 @@ test('keeps deleted products apart', async () => {
   ]);
 });
 
-test('covers the oldest 200 orders and counts all of them', async () => {
-  const { totalOrderCount: previousOrderCount } = await getPickList(store.client);
-  const lineItems = [{ ...(await createProduct('Tote')), quantity: 1 }];
-  await fixtures.createOrders(Array(201).fill({ customer: null, lineItems, createdAt: OLD_DATE }));
+test(
+  'covers the oldest 200 orders and counts all of them',
+  async () => {
+    const { totalOrderCount: previousOrderCount } = await getPickList(store.client);
+    const lineItems = [{ ...(await createProduct('Tote')), quantity: 1 }];
+    await fixtures.createOrders(
+      Array(201).fill({ customer: null, lineItems, createdAt: OLD_DATE }),
+    );
 
-  expect(await getPickList(store.client)).toMatchObject({
-    orderCount: 200,
-    totalOrderCount: previousOrderCount + 201,
-    items: [{ quantity: 200 }],
-  });
-});
+    expect(await getPickList(store.client)).toMatchObject({
+      orderCount: 200,
+      totalOrderCount: previousOrderCount + 201,
+      items: [{ quantity: 200 }],
+    });
+  },
+  BULK_FIXTURE_TIMEOUT_MS,
+);

@@ -193,11 +193,13 @@ describe('list', () => {
     expect(await listOrderIds(ids, { status: 'failed', period }, justBefore)).toEqual([ids[0]]);
   });
 
-  test('covers all time without a period', async () => {
-    const createdAt = getTimeAgo({ days: 200 });
-    const ids = await fixtures.createOrders([{ status: 'failed', createdAt }]);
+  test('covers all time without a period, newest first', async () => {
+    const dates = [1, 2, 8, 30, 100, 400, 4000].map(days => getTimeAgo({ days }));
+    const ids = await fixtures.createOrders(
+      dates.map(createdAt => ({ status: 'failed', createdAt })),
+    );
 
-    expect(await listOrderIds(ids, { status: 'failed' }, createdAt)).toEqual(ids);
+    expect(await listOrderIds(ids, { status: 'failed' }, dates.at(-1))).toEqual(ids);
   });
 
   test('lists each of 45 payments of one second once, newest first', async () => {

@@ -88,18 +88,32 @@ final class Tracking {
 		);
 	}
 
-	/** Returns a "Label: value" line for each value that is not blank. */
 	public function format_text(): string {
+		return implode( "\n", self::format_lines( $this->carrier, $this->number, $this->url ) );
+	}
+
+	public function format_html(): string {
+		$escape = static fn( string $text ): string => esc_html( Text::encode( $text ) );
+
+		// Outside <code>, a theme's wptexturize() turns the number 12x34 into 12×34.
+		$number = '' === $this->number ? '' : "<code>{$escape( $this->number )}</code>";
+		$link   = '' === $this->url ? '' : sprintf( '<a href="%s">%s</a>', esc_url( $this->url ), $escape( $this->url ) );
+
+		return implode( "<br>\n", self::format_lines( $escape( $this->carrier ), $number, $link ) );
+	}
+
+	/** @return string[] A "Label: value" line for each value that is not blank. */
+	private static function format_lines( string $carrier, string $number, string $url ): array {
 		$lines = array(
 			/* translators: %s: the name of a shipping carrier */
-			'' === $this->carrier ? '' : sprintf( __( 'Carrier: %s', 'tillside-connect' ), $this->carrier ),
+			'' === $carrier ? '' : sprintf( __( 'Carrier: %s', 'tillside-connect' ), $carrier ),
 			/* translators: %s: a tracking number */
-			'' === $this->number ? '' : sprintf( __( 'Tracking number: %s', 'tillside-connect' ), $this->number ),
+			'' === $number ? '' : sprintf( __( 'Tracking number: %s', 'tillside-connect' ), $number ),
 			/* translators: %s: a URL */
-			'' === $this->url ? '' : sprintf( __( 'Tracking link: %s', 'tillside-connect' ), $this->url ),
+			'' === $url ? '' : sprintf( __( 'Tracking link: %s', 'tillside-connect' ), $url ),
 		);
 
-		return implode( "\n", array_filter( $lines ) );
+		return array_filter( $lines );
 	}
 
 	private static function create( string $carrier, string $number, string $url ): ?self {

@@ -41,7 +41,7 @@ final class TrackingView {
 		printf(
 			'<div class="tillside-tracking"><h2>%s</h2><p>%s</p></div>',
 			esc_html__( 'Tracking', 'tillside-connect' ),
-			wp_kses_post( nl2br( make_clickable( Text::encode( $tracking->format_text() ) ) ) )
+			wp_kses_post( $tracking->format_html() )
 		);
 	}
 }
