@@ -14,6 +14,15 @@ final class RequestBootstrap {
 			// Webhook payloads are built from WooCommerce's REST controllers, so a write keeps them.
 			add_filter( 'woocommerce_rest_api_get_rest_namespaces', '__return_empty_array', PHP_INT_MAX );
 			add_filter( 'woocommerce_should_register_blocks', '__return_false' );
+			add_action( 'rest_api_init', array( self::class, 'skip_unused_routes' ), PHP_INT_MIN );
+		}
+	}
+
+	/** These two only prepare the `wp/v2` and `wc/v3/settings` routes, at a fifth of an empty request's CPU time. */
+	public static function skip_unused_routes(): void {
+		remove_action( 'rest_api_init', 'create_initial_rest_routes', 99 );
+		if ( Api::is_woocommerce_active() ) {
+			remove_action( 'rest_api_init', array( WC(), 'register_wp_admin_settings' ) );
 		}
 	}
 
