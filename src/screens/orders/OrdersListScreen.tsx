@@ -34,7 +34,7 @@ export function OrdersListScreen({ navigation }: RootScreenProps<'OrdersList'>):
 
   useHeaderOptions({
     action: selection.isActive ? (
-      <TextButton label="Done" accessibilityLabel="Stop selecting" onPress={selection.exit} />
+      <TextButton label="Done" accessibilityLabel="Done selecting" onPress={selection.exit} />
     ) : (
       !isOffline &&
       Boolean(query.data?.length) && (

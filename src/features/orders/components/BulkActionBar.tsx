@@ -1,18 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatInteger } from '../../../core/format/formatCount';
-import { ActionBar } from '../../../ui/components/ActionBar';
 import { AppText } from '../../../ui/components/AppText';
-import { Button } from '../../../ui/components/Button';
 import { TextButton } from '../../../ui/components/TextButton';
 import { spacing } from '../../../ui/tokens';
 import { useOfflineReason } from '../../connection/useOfflineReason';
 import type { SelectableOrderStatus } from '../orders.schema';
 import type { OrderSelection } from '../useOrderSelection';
-import { StatusSheet } from './StatusSheet';
+import { StatusActionBar } from './StatusActionBar';
 
 interface BulkActionBarProps {
   selection: OrderSelection;
@@ -22,14 +20,12 @@ interface BulkActionBarProps {
 export function BulkActionBar({ selection, onSelectStatus }: BulkActionBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const offlineReason = useOfflineReason();
-  const [isStatusSheetVisible, setIsStatusSheetVisible] = useState(false);
   const selectedCount = selection.selectedOrders.length;
   const isAllSelected = selectedCount === selection.selectableCount;
-  const isDisabled = selectedCount === 0 || offlineReason !== null;
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <ActionBar
+      <StatusActionBar
         disabledReason={offlineReason}
         notice={
           <View style={styles.selectionRow}>
@@ -48,26 +44,9 @@ export function BulkActionBar({ selection, onSelectStatus }: BulkActionBarProps)
             )}
           </View>
         }
-        secondaryAction={
-          <Button
-            label="Change status"
-            variant="secondary"
-            isDisabled={isDisabled}
-            onPress={() => setIsStatusSheetVisible(true)}
-          />
-        }
-        primaryAction={
-          <Button
-            label="Mark completed"
-            isDisabled={isDisabled}
-            onPress={() => onSelectStatus('completed')}
-          />
-        }
-      />
-      <StatusSheet
-        isVisible={isStatusSheetVisible}
-        onSelect={onSelectStatus}
-        onClose={() => setIsStatusSheetVisible(false)}
+        hasCompleteButton
+        isDisabled={selectedCount === 0 || offlineReason !== null}
+        onSelectStatus={onSelectStatus}
       />
     </KeyboardStickyView>
   );

@@ -2,7 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../../core/format/formatCount';
-import { formatStoreTime } from '../../../core/format/formatStoreDate';
+import {
+  formatStoreDate,
+  formatStoreTime,
+  getStoreDate,
+  getStoreToday,
+} from '../../../core/format/formatStoreDate';
 import { AppText } from '../../../ui/components/AppText';
 import { CheckMark } from '../../../ui/components/CheckMark';
 import { Icon } from '../../../ui/components/Icon';
@@ -17,6 +22,8 @@ import type { OrderSummary } from '../orders.schema';
 import { BulkOutcomeText } from './BulkOutcomeText';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface OrderRowProps {
   order: OrderSummary;
   isSelecting: boolean;
@@ -25,6 +32,16 @@ interface OrderRowProps {
   failure?: BulkResult;
   onOpen: (order: OrderSummary) => void;
   onToggle: (order: OrderSummary) => void;
+}
+
+/** "#1482 · Jan 9, 2:06 PM · 3 items", which can wrap only after a separator. */
+function formatDetails({ number, createdAt, itemCount }: OrderSummary): string {
+  const time = formatStoreTime(createdAt);
+  const isToday = getStoreDate(createdAt) === getStoreToday(createdAt);
+  const dateAndTime = isToday ? time : `${formatStoreDate(createdAt)}, ${time}`;
+  return [`#${number}`, dateAndTime, formatCount(itemCount, 'item')]
+    .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
 }
 
 export const OrderRow = memo(function OrderRow({
@@ -38,6 +55,7 @@ export const OrderRow = memo(function OrderRow({
   const { formatMoney } = useStoreFormat();
   const isCompactLayout = useIsCompactLayout();
   const lockedReason = getLockedReason(order);
+  const lineStyle = isCompactLayout ? styles.stackedLine : styles.line;
 
   return (
     <Touchable
@@ -52,7 +70,7 @@ export const OrderRow = memo(function OrderRow({
       {isSelecting && !lockedReason && <CheckMark isChecked={isSelected} />}
       {isSelecting && lockedReason && <Icon name="lock-closed-outline" size="lg" />}
       <View style={styles.content}>
-        <View style={!isCompactLayout && styles.line}>
+        <View style={lineStyle}>
           <AppText variant="rowTitle" numberOfLines={isCompactLayout ? 2 : 1} style={styles.text}>
             {getCustomerDisplayName(order.customerName)}
           </AppText>
@@ -60,11 +78,13 @@ export const OrderRow = memo(function OrderRow({
             {formatMoney(order.total, order.currency)}
           </AppText>
         </View>
-        <View style={[styles.line, styles.wrappingLine]}>
+        <View style={lineStyle}>
           <AppText variant="secondary" color="textSecondary" style={styles.text}>
-            {`#${order.number} · ${formatStoreTime(order.createdAt)} · ${formatCount(order.itemCount, 'item')}`}
+            {formatDetails(order)}
           </AppText>
-          <OrderStatusBadge status={order.status} label={order.statusLabel} />
+          <View style={isCompactLayout ? styles.stackedBadge : styles.badge}>
+            <OrderStatusBadge status={order.status} label={order.statusLabel} />
+          </View>
         </View>
         {failure && <BulkOutcomeText result={failure} />}
       </View>
@@ -81,7 +101,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  // A long status label moves to its own line instead of being truncated.
-  wrappingLine: { flexWrap: 'wrap', rowGap: spacing.xs },
+  stackedLine: { gap: spacing.xxs },
   text: { flexShrink: 1 },
+  badge: { maxWidth: '50%' },
+  stackedBadge: { flexDirection: 'row' },
 });

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCopyText } from '../../../core/platform/useCopyText';
 import { useOpenUrl } from '../../../core/platform/useOpenUrl';
 import { AppText } from '../../../ui/components/AppText';
-import { Card } from '../../../ui/components/Card';
 import { IconButton } from '../../../ui/components/IconButton';
-import { InfoRow } from '../../../ui/components/InfoRow';
 import { Section } from '../../../ui/components/Section';
 import { TextButton } from '../../../ui/components/TextButton';
-import { spacing } from '../../../ui/tokens';
 import type { Order, Tracking } from '../orders.schema';
+import { DetailCard } from './DetailCard';
 
 interface OrderTrackingSectionProps {
   order: Order;
@@ -54,35 +51,23 @@ function TrackingCard({ carrier, number, url }: Tracking): ReactElement {
   const openUrl = useOpenUrl();
 
   return (
-    <Card>
-      <InfoRow
-        title={carrier || 'Shipment'}
-        subtitle={number || url}
-        trailing={
-          <View style={styles.actions}>
-            {number !== '' && (
-              <IconButton
-                icon="copy-outline"
-                accessibilityLabel="Copy tracking number"
-                variant="onCard"
-                onPress={() => copyText(number, 'Tracking number')}
-              />
-            )}
-            {url !== null && (
-              <IconButton
-                icon="open-outline"
-                accessibilityLabel="Open tracking link"
-                variant="onCard"
-                onPress={() => openUrl(url)}
-              />
-            )}
-          </View>
-        }
-      />
-    </Card>
+    <DetailCard title={carrier || 'Shipment'} lines={[number || (url ?? 'No tracking number')]}>
+      {number !== '' && (
+        <IconButton
+          icon="copy-outline"
+          accessibilityLabel="Copy tracking number"
+          variant="onCard"
+          onPress={() => copyText(number, 'Tracking number')}
+        />
+      )}
+      {url !== null && (
+        <IconButton
+          icon="open-outline"
+          accessibilityLabel="Open tracking link"
+          variant="onCard"
+          onPress={() => openUrl(url)}
+        />
+      )}
+    </DetailCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-});

@@ -20,7 +20,7 @@ import {
 
 const SEARCH_LABEL = 'Order number or customer';
 
-test('a row shows the customer, number, time, item count, total and status', async () => {
+test('a row shows the customer, number, date, item count, total and status', async () => {
   const store = new FakeStore();
   store.addOrder({
     number: '1482',
@@ -32,7 +32,7 @@ test('a row shows the customer, number, time, item count, total and status', asy
   await renderOrderList(store);
 
   expect(screen.getByRole('button', { name: /Mara Quill/ })).toHaveTextContent(
-    /#1482 · 2:06\sPM · 3 items\$30\.00Processing/,
+    'Mara Quill$30.00#1482 · Mar 4, 2:06 PM · 3 itemsProcessing',
   );
 });
 
