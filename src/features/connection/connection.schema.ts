@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeDigits } from '../../core/format/normalizeDigits';
 import { parseStoreAddress } from './storeAddress';
 
 const MAX_ADDRESS_LENGTH = 2000;
@@ -28,6 +29,7 @@ export type ConnectFormValues = z.infer<typeof connectFormSchema>;
 export const lowStockThresholdSchema = z
   .string()
   .trim()
+  .overwrite(normalizeDigits)
   .regex(/^\d+$/, 'Enter a whole number, such as 5')
   .transform(Number)
   .pipe(z.number().max(MAX_LOW_STOCK_THRESHOLD, `Enter ${MAX_LOW_STOCK_THRESHOLD} or less`));

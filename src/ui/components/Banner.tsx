@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone } from '../tokens';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useTheme } from '../useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -22,9 +23,16 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, detail, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}>
+    <View
+      style={[
+        styles.banner,
+        !isCompactLayout && styles.row,
+        { backgroundColor: colors[`${tone}Surface`] },
+      ]}
+    >
       <View accessible role="alert" aria-live="polite" style={styles.message}>
         <Icon name={icon} color={tone} />
         <View style={styles.text}>
@@ -45,12 +53,16 @@ export function Banner({ tone, icon, title, detail, action }: BannerProps): Reac
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radius.input,
   },
-  message: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 10 },
-  text: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: 10,
+  },
+  text: { flexShrink: 1, justifyContent: 'center', gap: spacing.xxs },
 });

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } 
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../useTheme';
 
@@ -25,6 +26,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const wasVisible = useRef(isVisible);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
 
@@ -46,7 +48,12 @@ export function Overlay({
     >
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable aria-hidden onPress={onRequestClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={styles.content}
+        >
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

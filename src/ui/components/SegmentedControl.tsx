@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { SelectionProps } from '../selection';
 import { radius, sizes, spacing } from '../tokens';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { createThemedStyles } from '../useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -13,6 +14,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <View role="tablist" style={styles.track}>
@@ -24,7 +26,7 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isCompactLayout && styles.contentWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -45,11 +47,18 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  touchTarget: { flex: 1, minHeight: sizes.touchTarget + spacing.xxs, paddingVertical: spacing.xs },
+  touchTarget: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: sizes.touchTarget + spacing.xxs,
+    paddingVertical: spacing.xs,
+  },
+  contentWidth: { flexBasis: 'auto', minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,14 +1,16 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '../tokens';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { createThemedStyles } from '../useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { discardChangesConfirmation, useConfirmation } from './useConfirmation';
 
 const ENTRY_OFFSET = 120;
@@ -56,6 +58,8 @@ function SheetPanel({
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // With large text, a pinned footer would leave the content no height.
+  const isFooterScrolling = useIsCompactLayout() && isScrollable;
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -90,13 +94,16 @@ function SheetPanel({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <SheetScrollView contentStyle={styles.content}>
             {children}
-          </ScrollView>
+            {isFooterScrolling && footer}
+          </SheetScrollView>
         ) : (
           <View style={[styles.content, styles.fixedContent]}>{children}</View>
         )}
-        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        {footer && !isFooterScrolling && (
+          <View style={[styles.content, styles.footer]}>{footer}</View>
+        )}
       </Animated.View>
     </View>
   );
