@@ -23,7 +23,7 @@ export async function fillFields(textByLabel: Record<string, string>) {
 export async function chooseFromLibrary() {
   await pressButton('Add photos');
   await pressMenuItem('Choose from library');
-  await screen.findByRole('button', { name: 'Photo 1 options' });
+  await screen.findByRole('button', { name: 'Photo 1, main' });
 }
 
 export async function saveProduct() {
@@ -58,6 +58,7 @@ export async function renderNewProductEditor(store = new FakeStore()) {
   // The Dashboard's response carries the store's upload limit and stock setting.
   await screen.findByLabelText('Orders: 0');
   await pressButton(/^Products/);
+  await screen.findByText('Add your first product');
   await pressButton('Add product');
   await screen.findByLabelText('Name');
   return app;

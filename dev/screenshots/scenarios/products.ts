@@ -240,7 +240,7 @@ const editorScenarios: Scenario[] = [
   },
   ...Object.entries({
     'photo-source-sheet': 'Add photos',
-    'photo-menu': 'Photo 2 options',
+    'photo-menu': 'Photo 2',
     'editor-category-sheet': /^Categories:/,
     'editor-delete': 'Delete product',
   }).map(([name, buttonName]): Scenario => ({

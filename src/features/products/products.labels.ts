@@ -20,8 +20,7 @@ export function getProductTitle({ name }: ProductSummary): string {
 }
 
 export function getVariationTitle({ id, attributes }: Variation): string {
-  const values = attributes.map(({ label, value }) => value || `Any ${label}`);
-  return values.join(' · ') || `Variation #${id}`;
+  return attributes.map(({ value }) => value).join(' · ') || `Variation #${id}`;
 }
 
 export type Sale = Pick<Product, 'salePrice' | 'saleStartsAt' | 'saleEndsAt' | 'isOnSale'>;

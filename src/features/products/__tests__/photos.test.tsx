@@ -97,7 +97,7 @@ describe('arranging', () => {
   ])('on photo %i, %j saves the order %j', async (position, action, expectedIndexes) => {
     const { product, imageIds } = await renderWithStoredPhotos(3);
 
-    await pressButton(`Photo ${position} options`);
+    await pressButton(new RegExp(`^Photo ${position}`));
     await pressMenuItem(action);
     await saveProduct();
 
@@ -155,8 +155,7 @@ describe('uploading', () => {
     await pressButton('Save');
     await screen.findByText('Photo 3: Too large for the store');
 
-    await pressButton('Photo 3 options');
-    await pressMenuItem('Remove');
+    await pressButton('Remove');
     await saveProduct();
 
     expect(listSavedPhotoNames(store)).toEqual(['1', '2', '4', '5']);

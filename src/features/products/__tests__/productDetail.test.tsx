@@ -115,7 +115,9 @@ describe('Adjust stock', () => {
     await user.press(screen.getByRole('tab', { name: 'Remove' }));
     await pressButton('Remove 4');
 
-    expect(await screen.findByRole('alert', { name: /Only 3/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('alert', { name: /more than is in stock \(3\)/ }),
+    ).toBeOnTheScreen();
     expect(product.stockQuantity).toBe(3);
   });
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Banner } from '../../../ui/components/Banner';
 import { useErrorPresentation } from '../../connection/useErrorPresentation';
 import { describeLocalFailure } from '../photos.messages';
+import { removePhoto } from '../photos.rules';
 import type { ProductFormValues } from '../productForm.schema';
 import type { PhotoUploads } from '../usePhotoUploads';
 
@@ -12,21 +13,27 @@ export function PhotoFailureBanner({
   uploadByKey,
 }: Pick<PhotoUploads, 'uploadByKey'>): ReactElement | null {
   const presentError = useErrorPresentation();
-  const photos = useWatch<ProductFormValues, 'photos'>({ name: 'photos' });
-  const uploads = photos.map(photo => uploadByKey[photo.key]);
-  const failedUpload = uploads.find(upload => upload?.status === 'failed');
-  if (failedUpload === undefined) return null;
+  const { control, setValue } = useFormContext<ProductFormValues>();
+  const photos = useWatch({ control, name: 'photos' });
+  const photo = photos.find(({ key }) => uploadByKey[key]?.status === 'failed');
+  const upload = photo && uploadByKey[photo.key];
+  if (photo === undefined || upload?.status !== 'failed') return null;
 
-  const { failure } = failedUpload;
-  const { title, ...presentation } =
-    failure.reason === 'request' ? presentError(failure.error) : describeLocalFailure(failure);
+  const removeFailedPhoto = (): void =>
+    setValue('photos', removePhoto(photos, photo), { shouldDirty: true });
+  const { failure } = upload;
+  const { title, detail, action } =
+    failure.reason === 'request'
+      ? presentError(failure.error)
+      : { ...describeLocalFailure(failure), action: undefined };
 
   return (
     <Banner
       tone="danger"
       icon="alert-circle"
-      title={`Photo ${uploads.indexOf(failedUpload) + 1}: ${title}`}
-      {...presentation}
+      title={`Photo ${photos.indexOf(photo) + 1}: ${title}`}
+      detail={detail}
+      action={action ?? { label: 'Remove', onPress: removeFailedPhoto }}
     />
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { Thumbnail } from '../../../ui/components/Thumbnail';
 import { Touchable } from '../../../ui/components/Touchable';
-import { radius, sizes, spacing } from '../../../ui/tokens';
+import { radius, spacing } from '../../../ui/tokens';
 import { createThemedStyles } from '../../../ui/useTheme';
 import { canRetryUpload } from '../photos.messages';
 import type { PhotoUpload } from '../usePhotoUploads';
@@ -44,12 +44,13 @@ export function PhotoTile({
       <Touchable
         aria-label={canRetry ? `Retry photo ${index + 1}` : index === 0 ? `${label}, main` : label}
         onPress={canRetry ? onRetry : onOpenMenu}
+        accessibilityHint={canRetry ? undefined : 'Opens its options'}
         onLongPress={onDrag}
       >
         <Thumbnail uri={uri} size={size} />
         {failure && (
           <View style={[styles.overlay, styles.failedOverlay]}>
-            <Icon name={canRetry ? 'refresh' : 'alert-circle-outline'} color="onDestructive" />
+            {canRetry && <Icon name="refresh" color="onDestructive" />}
             <AppText
               variant="badge"
               color="onDestructive"
@@ -70,21 +71,14 @@ export function PhotoTile({
             </AppText>
           </View>
         )}
-      </Touchable>
-      {upload?.status === 'uploading' && (
-        <UploadProgress label={label} progress={upload.progress} />
-      )}
-      {!isLocked && (
-        <Touchable
-          aria-label={`${label} options`}
-          onPress={onOpenMenu}
-          onLongPress={onDrag}
-          style={styles.menuButton}
-        >
+        {!isLocked && !canRetry && (
           <View style={styles.menuIcon}>
             <Icon name="ellipsis-horizontal" size="sm" color="onPhotoControl" />
           </View>
-        </Touchable>
+        )}
+      </Touchable>
+      {upload?.status === 'uploading' && (
+        <UploadProgress label={label} progress={upload.progress} />
       )}
     </View>
   );
@@ -116,9 +110,14 @@ function UploadProgress({ label, progress }: { label: string; progress: number }
 
 const useStyles = createThemedStyles(colors => ({
   tile: { marginRight: spacing.sm, overflow: 'hidden', borderRadius: radius.input },
-  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', padding: 6 },
-  failedOverlay: { justifyContent: 'flex-end', backgroundColor: colors.destructive, opacity: 0.9 },
-  progressOverlay: { justifyContent: 'center', gap: spacing.xs, backgroundColor: colors.scrim },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 6,
+  },
+  failedOverlay: { backgroundColor: colors.destructive, opacity: 0.9 },
+  progressOverlay: { gap: spacing.xs, backgroundColor: colors.scrim },
   progressTrack: {
     width: '85%',
     overflow: 'hidden',
@@ -135,14 +134,12 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.onPhotoControl,
   },
-  menuButton: {
+  menuIcon: {
     position: 'absolute',
-    top: 0,
-    right: 0,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'flex-end',
-    padding: spacing.xs,
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.photoControl,
   },
-  menuIcon: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.photoControl },
 }));

@@ -34,7 +34,7 @@ export function ProductCarousel({ photos }: { photos: CarouselPhoto[] }): ReactE
   return (
     <View
       accessible
-      role="slider"
+      role={photos.length > 1 ? 'slider' : 'img'}
       aria-label={`Photo ${position}`}
       accessibilityActions={STEP_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>

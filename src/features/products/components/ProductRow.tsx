@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentStore } from '../../../stores/connections.context';
 import { AppText } from '../../../ui/components/AppText';
@@ -13,6 +13,10 @@ import type { ProductSummary } from '../products.schema';
 import { getProductStockBadges } from '../stockBadges';
 import { ProductPrice } from './ProductPrice';
 
+/** Below this width, a long price beside the name would leave the name a few characters. */
+const NARROW_WIDTH = 360;
+const LONG_PRICE_LENGTH = 7;
+
 interface ProductRowProps {
   product: ProductSummary;
   onPress: (product: ProductSummary) => void;
@@ -24,6 +28,9 @@ export const ProductRow = memo(function ProductRow({
 }: ProductRowProps): ReactElement {
   const { lowStockThreshold } = useCurrentStore();
   const isCompactLayout = useIsCompactLayout();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isPriceBelowName =
+    isCompactLayout || (isNarrow && (product.maxPrice ?? '').length > LONG_PRICE_LENGTH);
   const statusLabel = getProductStatusLabel(product.status);
 
   return (
@@ -33,7 +40,7 @@ export const ProductRow = memo(function ProductRow({
         <AppText variant="rowTitle" numberOfLines={2}>
           {getProductTitle(product)}
         </AppText>
-        {isCompactLayout && <ProductPrice {...product} variant="inline" />}
+        {isPriceBelowName && <ProductPrice {...product} variant="inline" />}
         <View style={styles.badges}>
           {getProductStockBadges(product, lowStockThreshold).map(badge => (
             <Badge key={badge.label} {...badge} />
@@ -47,7 +54,7 @@ export const ProductRow = memo(function ProductRow({
           )}
         </View>
       </View>
-      {!isCompactLayout && <ProductPrice {...product} variant="stacked" />}
+      {!isPriceBelowName && <ProductPrice {...product} variant="stacked" />}
     </Touchable>
   );
 });

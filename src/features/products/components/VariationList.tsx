@@ -22,9 +22,11 @@ export function VariationList({
     <Section
       title="Variations"
       action={
-        <AppText variant="secondary" color="textSecondary">
-          {`${formatInteger(product.variationCount)} in all`}
-        </AppText>
+        product.variationCount > 0 && (
+          <AppText variant="secondary" color="textSecondary">
+            {`${formatInteger(product.variationCount)} in all`}
+          </AppText>
+        )
       }
     >
       {variations === undefined && query.error === null && <SkeletonRows rowCount={3} />}
