@@ -17,7 +17,8 @@ final class TicketText {
 
 	/** Converts line endings to LF, removes other control characters and trims Unicode white space. */
 	public static function normalize_body( string $text ): string {
-		$text = (string) mb_convert_encoding( $text, 'UTF-8', 'UTF-8' );
+		// The round trip replaces invalid UTF-8 with U+FFFD, without the optional mbstring extension.
+		$text = htmlspecialchars_decode( Text::encode( $text ), ENT_NOQUOTES );
 		$text = (string) preg_replace( '/\r\n?/', "\n", $text );
 		$text = (string) preg_replace( '/[^\P{Cc}\n\t]/u', '', $text );
 

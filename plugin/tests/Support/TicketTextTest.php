@@ -26,7 +26,7 @@ final class TicketTextTest extends TestCase {
 	}
 
 	public function test_body_keeps_the_valid_part_of_invalid_utf8(): void {
-		$this->assertSame( 'caf? au lait', TicketText::normalize_body( "caf\xE9 au lait" ) );
+		$this->assertSame( "caf\u{FFFD} au lait", TicketText::normalize_body( "caf\xE9 au lait" ) );
 	}
 
 	public function test_body_keeps_a_joined_emoji(): void {
