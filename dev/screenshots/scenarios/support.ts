@@ -10,8 +10,13 @@ const listRoutes: StackRoute[] = [{ name: 'SupportList' }];
 const REPLY_ROUTE = 'POST /tickets/:id/messages';
 const STATUS_ROUTE = 'POST /tickets/:id/status';
 
+function createRoutesTo(ticket: { id: number } | undefined): StackRoute[] {
+  if (!ticket) throw new Error('The demo store has no ticket for this scenario.');
+  return [...listRoutes, { name: 'TicketThread', params: { ticketId: ticket.id } }];
+}
+
 function createThreadRoutes(store: FakeStore): StackRoute[] {
-  return [...listRoutes, { name: 'TicketThread', params: { ticketId: store.tickets[0]?.id } }];
+  return createRoutesTo(store.tickets[0]);
 }
 
 function createThreadScenario(name: string, options: Partial<Scenario>): Scenario {
@@ -32,8 +37,7 @@ function closeTicket({ page }: { page: Page }): Promise<void> {
 }
 
 function createLongThreadRoutes(store: FakeStore): StackRoute[] {
-  const ticketId = store.tickets.find(({ messages }) => messages.length === 500)?.id;
-  return [{ name: 'TicketThread', params: { ticketId } }];
+  return createRoutesTo(store.tickets.find(({ messages }) => messages.length === 500));
 }
 
 export const scenarios: Scenario[] = [
