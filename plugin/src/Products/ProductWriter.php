@@ -59,13 +59,7 @@ final class ProductWriter {
 			$field_group->apply_input( $product, $input );
 		}
 
-		if ( 0 === $product->get_id() ) {
-			self::insert( $product );
-		} elseif ( null === $quantity_delta ) {
-			$product->save();
-		} else {
-			self::save_with_quantity_delta( $product, $quantity_delta );
-		}
+		SubmittedPostText::slash_during( $product, static fn() => self::persist( $product, $quantity_delta ) );
 
 		return self::reload( $product );
 	}
@@ -106,6 +100,17 @@ final class ProductWriter {
 				/* translators: %s: a product type such as "bundle" */
 				sprintf( __( 'This is a “%s” product, and the plugin for that type is not active. Activate it in WordPress to edit the product.', 'tillside-connect' ), $stored_type )
 			);
+		}
+	}
+
+	/** @param int|float|null $quantity_delta */
+	private static function persist( WC_Product $product, $quantity_delta ): void {
+		if ( 0 === $product->get_id() ) {
+			self::insert( $product );
+		} elseif ( null === $quantity_delta ) {
+			$product->save();
+		} else {
+			self::save_with_quantity_delta( $product, $quantity_delta );
 		}
 	}
 

@@ -135,6 +135,17 @@ describe('description', () => {
     expect(await api.updateProduct(id, update)).toMatchObject(update);
   });
 
+  test.each(['<!-- wp:x {"a":"\\u003c"} /-->', '<b>\\\\server</b>'])(
+    'saved as %s keeps its backslashes',
+    async description => {
+      const { id } = await fixtures.addProduct();
+
+      const product = await api.updateProduct(id, { description, descriptionFormat: 'html' });
+
+      expect(product.description).toBe(description);
+    },
+  );
+
   test('without a format keeps the current format', async () => {
     const { id } = await fixtures.addProduct({ description: '<b>Old</b>' });
 
