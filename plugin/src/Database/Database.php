@@ -54,14 +54,4 @@ final class Database {
 
 		return (int) $result;
 	}
-
-	/**
-	 * Returns `%d, %d, %d` for three values.
-	 *
-	 * @param array<int|string> $values
-	 * @param '%d'|'%s'         $placeholder
-	 */
-	public static function create_placeholders( array $values, string $placeholder ): string {
-		return implode( ', ', array_fill( 0, count( $values ), $placeholder ) );
-	}
 }

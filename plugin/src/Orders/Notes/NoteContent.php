@@ -4,6 +4,7 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Orders\Notes;
 
+use Tillside\Connect\Database\Charset;
 use Tillside\Connect\Format\Text;
 
 final class NoteContent {
@@ -13,6 +14,6 @@ final class NoteContent {
 	 * the customer's email, so an entity is the only form of a backslash that is right in both.
 	 */
 	public static function encode( string $text ): string {
-		return str_replace( '\\', '&#92;', Text::encode( $text ) );
+		return str_replace( '\\', '&#92;', Charset::encode_unsupported( Text::encode( $text ) ) );
 	}
 }

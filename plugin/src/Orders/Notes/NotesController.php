@@ -11,7 +11,6 @@ use Tillside\Connect\Format\Time;
 use Tillside\Connect\Orders\DateKeyset;
 use Tillside\Connect\Orders\OrderGuard;
 use Tillside\Connect\Orders\OrderRepository;
-use Tillside\Connect\Rest\ApiException;
 use Tillside\Connect\Rest\Arguments;
 use Tillside\Connect\Rest\Idempotency;
 use Tillside\Connect\Rest\Route;
@@ -59,11 +58,6 @@ final class NotesController {
 
 	/** @return array<string, mixed> */
 	public function create_note( WP_REST_Request $request, Idempotency $idempotency ): array {
-		$body = Text::trim( $request['body'] );
-		if ( '' === $body ) {
-			throw ApiException::for_invalid_field( 'body', __( 'Write a note first.', 'tillside-connect' ) );
-		}
-
 		$record = OrderRepository::get_record( $request['id'] );
 		OrderGuard::assert_unlocked( $record );
 
@@ -76,15 +70,16 @@ final class NotesController {
 		};
 		add_action( 'wp_insert_comment', $record_note, PHP_INT_MIN, 2 );
 
-		$note_id = OrderRepository::get_order( $record )->add_order_note( NoteContent::encode( $body ), (int) $request['isCustomerNote'], true );
+		$note_id = OrderRepository::get_order( $record )->add_order_note( NoteContent::encode( $request['body'] ), (int) $request['isCustomerNote'], true );
 
 		return self::serialize_note( (int) $note_id );
 	}
 
 	/** @return array<string, mixed> */
 	private static function serialize_note( int $note_id ): array {
-		$note = wc_get_order_note( $note_id );
-		if ( null === $note ) {
+		$comment = get_comment( $note_id );
+		$note    = wc_get_order_note( $note_id );
+		if ( null === $comment || null === $note ) {
 			throw new RuntimeException( "Order note {$note_id} does not exist." );
 		}
 
@@ -93,7 +88,8 @@ final class NotesController {
 			'body'           => Text::convert_html( $note->content ),
 			'authorName'     => 'system' === $note->added_by ? 'WooCommerce' : Text::decode( $note->added_by ),
 			'isCustomerNote' => $note->customer_note,
-			'createdAt'      => Time::format( $note->date_created ),
+			// WooCommerce 9.9 reads `date_created` from the local date, which is wrong after a change of time zone.
+			'createdAt'      => Time::format_gmt( $comment->comment_date_gmt ),
 		);
 	}
 }

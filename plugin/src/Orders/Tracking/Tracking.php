@@ -55,7 +55,7 @@ final class Tracking {
 			throw ApiException::for_invalid_field( 'tracking', __( 'The tracking link must be a web address that starts with https:// or http://.', 'tillside-connect' ) );
 		}
 
-		return self::create( self::normalize_line( $argument['carrier'] ?? '' ), self::normalize_line( $argument['number'] ?? '' ), $url );
+		return self::create( Text::normalize_line( $argument['carrier'] ?? '' ), Text::normalize_line( $argument['number'] ?? '' ), $url );
 	}
 
 	public static function find( WC_Order $order ): ?self {
@@ -118,9 +118,5 @@ final class Tracking {
 
 	private static function create( string $carrier, string $number, string $url ): ?self {
 		return '' === $carrier . $number . $url ? null : new self( $carrier, $number, $url );
-	}
-
-	private static function normalize_line( string $text ): string {
-		return Text::trim( (string) preg_replace( '/\s+/u', ' ', $text ) );
 	}
 }
