@@ -47,8 +47,13 @@ export function StoreSessionProvider({ store, children }: StoreSessionProviderPr
   );
 
   useEffect(() => {
+    let previousAppState = AppState.currentState;
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState !== 'active') return;
+      // iOS reports `inactive` under a permission prompt, while the app stays in the foreground.
+      const hasResumed = appState === 'active' && previousAppState !== 'inactive';
+      previousAppState = appState;
+      if (!hasResumed) return;
+
       if (!sessionStore.getState().isOffline) cacheStore.getState().removeExpiredEntries();
       cacheStore.getState().invalidate();
     });

@@ -75,7 +75,10 @@ interface RootNavigatorProps {
   initialState?: InitialState;
 }
 
-/** `getComponent` lets Metro's inline requires evaluate each screen's module on first use. */
+/**
+ * `getComponent` lets Metro's inline requires evaluate each screen's module on first use.
+ * `getId` gives each record its own screen, so that none inherits another's data or forms.
+ */
 export function RootNavigator({ hasStore, initialState }: RootNavigatorProps): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()} initialState={initialState}>
@@ -93,19 +96,35 @@ export function RootNavigator({ hasStore, initialState }: RootNavigatorProps): R
             <Stack.Screen name="AddStore" getComponent={() => AddStoreScreen} />
             <Stack.Screen name="ReplaceKey" getComponent={() => ReplaceKeyScreen} />
             <Stack.Screen name="OrdersList" getComponent={() => OrdersListScreen} />
-            <Stack.Screen name="OrderDetail" getComponent={() => OrderDetailScreen} />
+            <Stack.Screen
+              name="OrderDetail"
+              getId={({ params }) => String(params.orderId)}
+              getComponent={() => OrderDetailScreen}
+            />
             <Stack.Screen name="PickList" getComponent={() => PickListScreen} />
             <Stack.Screen name="ProductsList" getComponent={() => ProductsListScreen} />
-            <Stack.Screen name="ProductDetail" getComponent={() => ProductDetailScreen} />
+            <Stack.Screen
+              name="ProductDetail"
+              getId={({ params }) => String(params.productId)}
+              getComponent={() => ProductDetailScreen}
+            />
             <Stack.Screen
               name="ProductEditor"
               getComponent={() => ProductEditorScreen}
               options={editorOptions}
             />
             <Stack.Screen name="PaymentsList" getComponent={() => PaymentsListScreen} />
-            <Stack.Screen name="PaymentDetail" getComponent={() => PaymentDetailScreen} />
+            <Stack.Screen
+              name="PaymentDetail"
+              getId={({ params }) => params.paymentId}
+              getComponent={() => PaymentDetailScreen}
+            />
             <Stack.Screen name="SupportList" getComponent={() => SupportListScreen} />
-            <Stack.Screen name="TicketThread" getComponent={() => TicketThreadScreen} />
+            <Stack.Screen
+              name="TicketThread"
+              getId={({ params }) => String(params.ticketId)}
+              getComponent={() => TicketThreadScreen}
+            />
           </>
         ) : (
           <Stack.Screen

@@ -72,7 +72,7 @@ const darkColors: Colors = {
 export const colorsByScheme = { light: lightColors, dark: darkColors };
 
 /** PostScript names. Android falls back to the system font when `fontWeight` is also set. */
-export const fonts = {
+const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',

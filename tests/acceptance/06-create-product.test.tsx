@@ -20,7 +20,7 @@ test('check 6: a product with two photos appears in the list and has a 2-image c
   expect(row).toContainElement(screen.getByTestId('thumbnail'));
 
   await user.press(row);
-  expect(await screen.findByRole('slider', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable', { name: 'Photo 1 of 2' })).toBeOnTheScreen();
   expect(
     await screen.findAllByTestId('carousel-image', { includeHiddenElements: true }),
   ).toHaveLength(2);

@@ -15,11 +15,11 @@ test('check 10: switching from 7 to 30 days changes the totals, the average and 
   expect(await screen.findByLabelText('Average order: $20.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Orders: 2')).toBeOnTheScreen();
   expect(screen.getAllByText('$40.00')[0]).toBeOnTheScreen();
-  expect(screen.getByRole('slider', { name: /Best day: .*\$30\.00/ })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: /Best day: .*\$30\.00/ })).toBeOnTheScreen();
 
   await user.press(screen.getByRole('tab', { name: '30 days' }));
   expect(await screen.findByLabelText('Average order: $30.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Orders: 3')).toBeOnTheScreen();
   expect(screen.getAllByText('$90.00')[0]).toBeOnTheScreen();
-  expect(screen.getByRole('slider', { name: /Best day: .*\$50\.00/ })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: /Best day: .*\$50\.00/ })).toBeOnTheScreen();
 });

@@ -1,9 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_ENTRY_AGE_MS } from '../../src/core/cache/cache.store';
+import { submitConnectionKey } from '../support/connectSteps';
+import { pressButton, selectStatus } from '../support/orderSteps';
 import {
   FakeStore,
   goBack,
+  interruptApp,
   moveAppToBackground,
   moveAppToForeground,
   pullToRefresh,
@@ -132,4 +135,58 @@ test('keeps the rows on screen during a pull', async () => {
   await fault.triggered;
 
   expect(screen.getByText('Customer 1')).toBeOnTheScreen();
+});
+
+test('reloads nothing after a system prompt', async () => {
+  const { store } = await renderLoadedDashboard();
+
+  await interruptApp();
+  await waitForRequests();
+
+  expect(store.requests).toHaveLength(1);
+});
+
+test('loads the next page after its rejected key is replaced', async () => {
+  const { store } = await renderPaymentList(21);
+  store.settings.connectionKey = store.settings.connectionKey.replace(/.{4}$/, 'ZZZZ');
+  await scrollToListEnd();
+  await pressButton('Enter key');
+
+  await submitConnectionKey(store.settings.connectionKey);
+  await screen.findByText('Key replaced');
+
+  await scrollToLastPayment();
+  expect(screen.queryByText('Connection key rejected')).not.toBeOnTheScreen();
+});
+
+test('does not fall back to the list row of a changed order when its copy expires', async () => {
+  const store = new FakeStore();
+  store.addOrder({ customer: { name: 'Mara Quill' } });
+  const { user } = await renderApp({ store, routes: [{ name: 'OrdersList' }] });
+  await user.press(await screen.findByText('Mara Quill'));
+  await selectStatus('On hold');
+  await pressButton('Put on hold');
+  await screen.findByText('Order marked on hold');
+  await waitForRequests();
+  store.faults.add({ kind: 'hold' });
+
+  await resumeAfterCacheExpiry();
+
+  expect(screen.queryByText('Processing')).not.toBeOnTheScreen();
+});
+
+test('shows nothing of the first product when a second row is pressed during the transition', async () => {
+  const store = new FakeStore();
+  store.addProduct({ name: 'Linen Tote', sku: 'TOTE' });
+  store.addProduct({ name: 'Wool Throw' });
+  const { user } = await renderApp({ store, routes: [{ name: 'ProductsList' }] });
+  const secondRow = await screen.findByText('Wool Throw');
+  await user.press(screen.getByText('Linen Tote'));
+  await screen.findByLabelText('SKU: TOTE');
+  store.faults.add({ kind: 'hold' });
+
+  fireEvent.press(secondRow);
+
+  expect(await screen.findByRole('heading', { name: 'Wool Throw' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('SKU: TOTE')).not.toBeOnTheScreen();
 });

@@ -13,13 +13,13 @@ import { createNodeHttpAdapter } from '../../dev/fake-platform/http/createNodeHt
 import { saveConnections } from '../../dev/fake-platform/saveConnections';
 import { FakeStore, startFakeServer, type FakeServer } from '../../dev/fake-store';
 import { App } from '../../src/app/App';
-import { interceptRequestTimeouts, restoreTimers } from './requestTimeout';
+import { interceptRequestTimeouts, restoreTimers, waitForRequests } from './requestTimeout';
 import { installSystemEvents } from './systemEvents';
 
-export { FakeStore };
-export { expireRequestTimeout, waitForRequests } from './requestTimeout';
+export { FakeStore, waitForRequests };
+export { expireRequestTimeout } from './requestTimeout';
 export { pullToRefresh, scrollToListEnd } from './scrollGestures';
-export { goBack, moveAppToBackground, moveAppToForeground } from './systemEvents';
+export { goBack, interruptApp, moveAppToBackground, moveAppToForeground } from './systemEvents';
 
 interface RenderAppOptions {
   /** The current store. Defaults to an empty one. */
@@ -43,6 +43,8 @@ beforeAll(async () => {
 afterEach(async () => {
   await cleanupAsync();
   server.reset();
+  // A write outlives its screen, and must settle before Jest tears the environment down.
+  await waitForRequests();
   restoreTimers();
   setActEnvironment(true);
 });

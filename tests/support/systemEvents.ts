@@ -42,6 +42,12 @@ async function setAppState(state: AppStateStatus): Promise<void> {
   await act(async () => [...appStateListeners].forEach(listener => listener(state)));
 }
 
+/** On iOS, a permission prompt or Control Centre makes the app inactive while it is shown. */
+export async function interruptApp(): Promise<void> {
+  await setAppState('inactive');
+  await setAppState('active');
+}
+
 export function moveAppToBackground(): Promise<void> {
   return setAppState('background');
 }

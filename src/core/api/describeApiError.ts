@@ -54,7 +54,7 @@ function buildDescriptions(error: ApiError, host: string): Record<ApiErrorKind, 
     redirected: {
       icon: 'git-branch-outline',
       title: 'Store address has changed',
-      detail: `${host} sent the request to another address. Reconnect to update it.`,
+      detail: `${host} sent the request to another address. Enter a key to connect there.`,
       recovery: 'reconnect',
     },
     pluginMissing: {

@@ -22,6 +22,7 @@ interface CacheState extends CacheWriter {
   invalidationCount: number;
   /** Marks every entry stale, except those that `writeCurrentData` writes. */
   invalidate(writeCurrentData?: (cache: CacheWriter) => void): void;
+  removeEntry(key: string): void;
   removeExpiredEntries(): void;
 }
 
@@ -56,6 +57,10 @@ export function createCacheStore(): CacheStore {
         });
         writeCurrentData?.(get());
         set({ invalidationCount: get().invalidationCount + 1 });
+      },
+
+      removeEntry(key) {
+        set({ entries: new Map([...get().entries].filter(([otherKey]) => otherKey !== key)) });
       },
 
       removeExpiredEntries() {

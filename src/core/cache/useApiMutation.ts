@@ -6,7 +6,7 @@ import { usePlatformServices } from '../platform/platformServices.context';
 import { useStoreSession } from '../session/storeSession.context';
 import type { CacheWriter } from './cache.store';
 
-export type MutationOutcome<Result> =
+type MutationOutcome<Result> =
   | { status: 'succeeded'; result: Result }
   | { status: 'failed'; error: ApiError }
   /** A double tap, or a screen that closed before the response. The caller does nothing. */
@@ -17,6 +17,8 @@ export interface Mutation<Input, Result> {
   isPending: boolean;
   error: ApiError | null;
   clearError: () => void;
+  /** Abandons a failed attempt, so that the next one gets a new idempotency key. */
+  reset: () => void;
 }
 
 interface MutationOptions<Input, Result> {
@@ -29,6 +31,8 @@ interface MutationOptions<Input, Result> {
 /** Failures after which the store's data can differ from the cache. */
 const INVALIDATING_ERROR_KINDS: readonly ApiErrorKind[] = [
   'timeout',
+  'server',
+  'unreadableResponse',
   'conflict',
   'orderLocked',
   'notFound',
@@ -85,7 +89,12 @@ export function useApiMutation<Input, Result>({
     return outcome;
   }
 
+  function reset(): void {
+    idempotencyKey.current = null;
+    setFailure(null);
+  }
+
   // Key re-entry replaces the client, which makes the previous client's failure obsolete.
   const error = failure?.client === client ? failure.error : null;
-  return { mutate, isPending, error, clearError: () => setFailure(null) };
+  return { mutate, isPending, error, clearError: () => setFailure(null), reset };
 }

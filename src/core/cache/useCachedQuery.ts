@@ -12,7 +12,7 @@ export interface Query<Data> {
   fetchedAt: number | undefined;
   /** True while `data` belongs to the previous key, which stays on screen until the new one loads. */
   isPreviousData: boolean;
-  /** The failure of the latest request. Cached `data` can be present as well. */
+  /** The failure of the latest request. Cached `data` stays, unless the record was deleted. */
   error: ApiError | null;
   isFetching: boolean;
   /** True from `refresh` until its request settles. */
@@ -69,8 +69,11 @@ export function useCachedQuery<Data>(key: string, fetchData: FetchData<Data>): Q
       loadedKey.current = key;
       cacheStore.getState().writeData(key, data);
       settleRequest(null);
-    } catch (error) {
-      if (!controller.signal.aborted) settleRequest(toApiError(error));
+    } catch (thrownError) {
+      if (controller.signal.aborted) return;
+      const error = toApiError(thrownError);
+      if (error.kind === 'notFound') cacheStore.getState().removeEntry(key);
+      settleRequest(error);
     }
   });
 

@@ -53,6 +53,8 @@ export function usePagedQuery<Item extends Identifiable>(
 
   const query = useCachedQuery<Page<Item>>(key, async (_, signal, displayedEntry) => {
     const list = await reloadList(cursor => fetchPage(client, cursor, signal), displayedEntry);
+    // A failure such as a rejected key offers no Retry, so it must end when the list loads again.
+    setNextPageRequest(request => (request?.error ? null : request));
     return reuseUnchangedItems(displayedItems.current, list);
   });
 

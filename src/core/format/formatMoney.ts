@@ -1,6 +1,6 @@
 import type { CurrencyFormat } from '../api/storeInfo.schema';
+import { NO_BREAK_SPACE } from './text';
 
-const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
 
 export function isZeroAmount(amount: string): boolean {

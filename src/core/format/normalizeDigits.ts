@@ -1,7 +1,8 @@
+import { removeInvisibleCharacters } from './text';
+
 /** The code points of 0 in the Arabic-Indic, Persian and Devanagari digits of phone keypads. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966];
 const LOCAL_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F]/g;
-const INVISIBLE_CHARACTER_PATTERN = /[\u061C\u200B-\u200F\u202A-\u202E\u2060]/g;
 
 function toAsciiDigit(digit: string): string {
   const offsets = ZERO_CODE_POINTS.map(zeroCodePoint => digit.charCodeAt(0) - zeroCodePoint);
@@ -10,9 +11,8 @@ function toAsciiDigit(digit: string): string {
 
 /** Converts a typed or pasted number to ASCII digits, separators and spaces, and trims it. */
 export function normalizeDigits(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(LOCAL_DIGIT_PATTERN, toAsciiDigit)
     .replaceAll('\u066B', '.')
     .replaceAll('\u066C', ' ')

@@ -1,16 +1,14 @@
 import { z } from 'zod';
 
 import { normalizeDigits } from '../../core/format/normalizeDigits';
+import { removeInvisibleCharacters } from '../../core/format/text';
 import { parseStoreAddress } from './storeAddress';
 
 const MAX_ADDRESS_LENGTH = 2000;
 const MAX_KEY_LENGTH = 200;
 const MAX_LOW_STOCK_THRESHOLD = 9999;
 
-/** Messaging apps and password managers add these to copied text. */
-const ZERO_WIDTH_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
-
-const pastedTextSchema = z.string().overwrite(text => text.replace(ZERO_WIDTH_PATTERN, '').trim());
+const pastedTextSchema = z.string().overwrite(removeInvisibleCharacters).trim();
 
 export const connectFormSchema = z.object({
   baseUrl: pastedTextSchema

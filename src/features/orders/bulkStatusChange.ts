@@ -1,5 +1,5 @@
-import { toApiError, type ApiError, type ApiErrorKind } from '../../core/api/ApiError';
-import { isOutdatedOrderError } from './orders.rules';
+import { toApiError, type ApiError } from '../../core/api/ApiError';
+import { isOutdatedOrderError, isUnconfirmedError } from './orders.rules';
 import type { OrderSummary } from './orders.schema';
 
 /** `unconfirmed` means that the store may or may not have saved the change. */
@@ -11,15 +11,6 @@ export interface BulkResult {
   outcome: BulkOutcome;
   error?: ApiError;
 }
-
-/** Failures that can follow a saved change, such as a mailer that hangs or crashes. */
-const UNCONFIRMED_ERROR_KINDS: readonly ApiErrorKind[] = [
-  'unreachable',
-  'timeout',
-  'server',
-  'unreadableResponse',
-  'redirected',
-];
 
 /** True for a failure that the remaining orders would meet as well. */
 export function isStoreWideError(error: ApiError): boolean {
@@ -51,8 +42,7 @@ async function sendOrder(
   } catch (thrownError) {
     const error = toApiError(thrownError);
     const isUnconfirmed =
-      UNCONFIRMED_ERROR_KINDS.includes(error.kind) ||
-      (previousOutcome === 'unconfirmed' && isStoreWideError(error));
+      isUnconfirmedError(error) || (previousOutcome === 'unconfirmed' && isStoreWideError(error));
     return { order, outcome: isUnconfirmed ? 'unconfirmed' : 'failed', error };
   }
 }

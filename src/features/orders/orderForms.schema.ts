@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatInteger } from '../../core/format/formatCount';
+import { createTextSchema } from '../../core/format/text';
 
 const MAX_TRACKING_TEXT_LENGTH = 100;
 const MAX_TRACKING_URL_LENGTH = 2000;
@@ -8,17 +8,6 @@ const MAX_NOTE_LENGTH = 5000;
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 const WEB_URL_PATTERN = /^https?:\/\/[^\s<>"/?#\\]+\.[^\s<>"]+$/i;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  // The store counts code points, and `length` counts an emoji twice.
-  return z
-    .string()
-    .trim()
-    .refine(
-      text => [...text].length <= maxLength,
-      `Use up to ${formatInteger(maxLength)} characters.`,
-    );
-}
 
 function addMissingScheme(url: string): string {
   return url === '' || SCHEME_PATTERN.test(url) ? url : `https://${url}`;
@@ -34,13 +23,13 @@ export const trackingFormSchema = z.object({
     .pipe(createTextSchema(MAX_TRACKING_URL_LENGTH))
     .refine(
       url => url === '' || WEB_URL_PATTERN.test(url),
-      'Enter a web address, such as https://carrier.com/track.',
+      'Enter a web address, such as https://carrier.com/track',
     )
     .transform(url => url || null),
 });
 export type TrackingFormValues = z.input<typeof trackingFormSchema>;
 
 export const noteFormSchema = z.object({
-  body: createTextSchema(MAX_NOTE_LENGTH).min(1, 'Write the note first.'),
+  body: createTextSchema(MAX_NOTE_LENGTH).min(1, 'Enter a note'),
   isCustomerNote: z.boolean(),
 });

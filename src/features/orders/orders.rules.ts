@@ -6,6 +6,15 @@ type OrderWithStatus = Pick<OrderSummary, 'status'>;
 /** The store refused the change because of the order's state, so a repeat is refused as well. */
 const OUTDATED_ORDER_ERROR_KINDS: readonly ApiErrorKind[] = ['conflict', 'orderLocked', 'notFound'];
 
+/** Failures that can follow a saved change, such as a mailer that hangs or crashes. */
+const UNCONFIRMED_ERROR_KINDS: readonly ApiErrorKind[] = [
+  'unreachable',
+  'timeout',
+  'server',
+  'unreadableResponse',
+  'redirected',
+];
+
 export function getCustomerDisplayName(customerName: string): string {
   return customerName || 'Guest';
 }
@@ -32,4 +41,8 @@ export function listOrdersToChange(
 
 export function isOutdatedOrderError(error: ApiError): boolean {
   return OUTDATED_ORDER_ERROR_KINDS.includes(error.kind);
+}
+
+export function isUnconfirmedError(error: ApiError): boolean {
+  return UNCONFIRMED_ERROR_KINDS.includes(error.kind);
 }

@@ -4,8 +4,7 @@ import type { Order } from './orders.schema';
 import { getOrder } from './orders.service';
 
 export function useOrder(orderId: number): Query<Order> {
-  const query = useCachedQuery(ordersCacheKeys.detail(orderId), (client, signal) =>
+  return useCachedQuery(ordersCacheKeys.detail(orderId), (client, signal) =>
     getOrder(client, orderId, signal),
   );
-  return query.error?.kind === 'notFound' ? { ...query, data: undefined } : query;
 }

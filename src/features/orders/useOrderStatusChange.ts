@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { ApiError } from '../../core/api/ApiError';
 import { useConfirmation } from '../../ui/components/useConfirmation';
+import { isUnconfirmedError } from './orders.rules';
 import type { OrderStatusChange, SelectableOrderStatus } from './orders.schema';
 import { confirmStatusChange } from './statusConfirmations';
 import { useTrackingForm, type TrackedOrder, type TrackingForm } from './useTrackingForm';
@@ -18,7 +19,10 @@ export interface StatusChangeFlow {
 }
 
 /** Confirms and saves the status change of one order. The tracking form confirms a completion. */
-export function useOrderStatusChange(orderId: number): StatusChangeFlow {
+export function useOrderStatusChange(
+  orderId: number,
+  currentStatus: string | undefined,
+): StatusChangeFlow {
   const mutation = useUpdateOrderStatus(orderId);
   const trackingForm = useTrackingForm(mutation);
   const { requestConfirmation, confirmationDialog } = useConfirmation();
@@ -28,6 +32,7 @@ export function useOrderStatusChange(orderId: number): StatusChangeFlow {
     if (status === order.status) return;
 
     if (status === 'completed') {
+      setConfirmedChange(null);
       trackingForm.open(order);
     } else if (await confirmStatusChange([order], status, requestConfirmation)) {
       const change = { status, expectedStatus: order.status };
@@ -36,9 +41,12 @@ export function useOrderStatusChange(orderId: number): StatusChangeFlow {
     }
   }
 
+  // The reload that follows a lost response can show that the change was saved.
+  const isSaved = confirmedChange !== null && confirmedChange.status === currentStatus;
+
   return {
     isPending: mutation.isPending,
-    error: mutation.error,
+    error: mutation.error && isUnconfirmedError(mutation.error) && isSaved ? null : mutation.error,
     trackingForm,
     confirmationDialog,
     requestChange,

@@ -60,8 +60,8 @@ export function useTrackingForm(mutation: Mutation<OrderStatusChange, Order>): T
     // The store ignores blank tracking, so saving it would report a change that did not happen.
     if (isBlank && (order.tracking || order.status === 'completed')) {
       const message = order.tracking
-        ? 'Saved tracking can be changed, but not removed.'
-        : 'Enter a tracking number, a carrier or a link.';
+        ? 'Saved tracking can be changed, but not removed'
+        : 'Enter a tracking number, a carrier or a link';
       form.setError('number', { message }, { shouldFocus: true });
       return;
     }

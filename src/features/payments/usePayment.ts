@@ -1,4 +1,5 @@
 import { useCachedQuery, type Query } from '../../core/cache/useCachedQuery';
+import { useSummaryUntilLoaded } from '../../core/cache/useSummaryUntilLoaded';
 import { paymentsCacheKeys } from './payments.cacheKeys';
 import type { Payment } from './payments.schema';
 import { getPayment } from './payments.service';
@@ -9,6 +10,6 @@ export function usePayment(paymentId: string, listedPayment?: Payment): Query<Pa
     getPayment(client, paymentId, signal),
   );
 
-  if (query.data !== undefined || query.error?.kind === 'notFound') return query;
-  return { ...query, data: listedPayment };
+  const summary = useSummaryUntilLoaded(listedPayment, query);
+  return { ...query, data: query.data ?? summary };
 }

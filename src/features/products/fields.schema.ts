@@ -12,14 +12,6 @@ import {
 
 const MAX_STOCK_QUANTITY = 999_999_999;
 
-/** Counts code points, as the store does, so that an emoji is one character. */
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine(text => [...text].length <= maxLength, `Use ${maxLength} characters or fewer`);
-}
-
 function describePriceError(error: PriceError, text: string, currency: CurrencyFormat): string {
   const wholeNumber = normalizeDigits(text).replace(/\D/g, '');
   const maxDecimals = getMaxPriceDecimals(currency);

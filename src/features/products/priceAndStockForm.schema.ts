@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { CurrencyFormat } from '../../core/api/storeInfo.schema';
 import { formatPriceInput } from '../../core/format/parsePrice';
-import { createPriceSchema, createTextSchema, quantitySchema } from './fields.schema';
+import { createTextSchema } from '../../core/format/text';
+import { createPriceSchema, quantitySchema } from './fields.schema';
 import { pickChangedValues } from './formChanges';
 import type { TypeCapabilities } from './products.rules';
 import {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CurrencyFormat } from '../../core/api/storeInfo.schema';
-import { createTextSchema } from './fields.schema';
+import { createTextSchema } from '../../core/format/text';
 import { pickChangedValues } from './formChanges';
 import type { EditorPhoto } from './photos.rules';
 import {

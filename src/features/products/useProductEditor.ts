@@ -25,12 +25,12 @@ interface ProductEditor {
   confirmationDialog: ReactElement | null;
 }
 
-/** Creates a product when `initialProduct` is null. */
-export function useProductEditor(initialProduct: Product | null): ProductEditor {
+/** Creates a product when `storedProduct` is null. */
+export function useProductEditor(storedProduct: Product | null): ProductEditor {
   const navigation = useNavigation();
   const showToast = useToast();
 
-  const { form, record, ...saving } = useProductForm(initialProduct);
+  const { form, record, ...saving } = useProductForm(storedProduct);
   const deletion = useDeleteProduct();
   const uploads = usePhotoUploads((photoKey, imageId) =>
     form.setValue(
@@ -41,7 +41,7 @@ export function useProductEditor(initialProduct: Product | null): ProductEditor 
     ),
   );
   const { isDirty, isSubmitting } = form.formState;
-  const leaving = useLeaveConfirmation(isDirty);
+  const leaving = useLeaveConfirmation(isDirty, isSubmitting && !uploads.isUploading);
 
   function closeEditor(message: string, screenCount: number): void {
     showToast(message);
@@ -65,7 +65,7 @@ export function useProductEditor(initialProduct: Product | null): ProductEditor 
     async saveProduct() {
       deletion.clearError();
       const isSaved = await saving.submit(() => uploads.uploadPhotos(form.getValues('photos')));
-      if (isSaved) closeEditor(initialProduct ? 'Product saved' : 'Product added', 1);
+      if (isSaved) closeEditor(storedProduct ? 'Product saved' : 'Product added', 1);
     },
     async deleteProduct(productId) {
       saving.clearError();

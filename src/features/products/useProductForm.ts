@@ -10,14 +10,14 @@ import { productSchema, type Product, type ProductUpdate } from './products.sche
 import { createProduct, updateProduct } from './products.service';
 import { useRecordForm, type RecordForm } from './useRecordForm';
 
-/** Creates a product when `initialProduct` is null. */
+/** Creates a product when `storedProduct` is null. */
 export function useProductForm(
-  initialProduct: Product | null,
+  storedProduct: Product | null,
 ): RecordForm<Product | null, ProductFormValues, ProductUpdate> {
   const { currency } = useCurrentStore();
 
   return useRecordForm<Product | null, Product, ProductFormValues, ProductUpdate>({
-    initialRecord: initialProduct,
+    storedRecord: storedProduct,
     recordSchema: productSchema,
     getValues: product => getProductFormValues(product, currency),
     createSchema: product => createProductFormSchema(product, currency),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -23,7 +23,8 @@ const TEXT_FIELD_NAMES = ['name', 'regularPrice', 'salePrice', 'sku', 'stockQuan
 
 /** `Baseline` is the record that the edits apply to, and is null for a record that is being created. */
 interface RecordFormOptions<Baseline, Saved, Values, Update> {
-  initialRecord: Baseline;
+  /** A later value replaces the baseline only while nothing is edited. */
+  storedRecord: Baseline;
   recordSchema: z.ZodType<Saved>;
   getValues: (record: Baseline) => Values;
   createSchema: (record: Baseline) => z.ZodType<Update, Values>;
@@ -50,14 +51,14 @@ export function useRecordForm<
   Values extends PriceAndStockValues,
   Update extends object,
 >({
-  initialRecord,
+  storedRecord,
   recordSchema,
   getValues,
   createSchema,
   send,
   updateCache,
 }: RecordFormOptions<Baseline, Saved, Values, Update>): RecordForm<Baseline, Values, Update> {
-  const [record, setRecord] = useState(initialRecord);
+  const [record, setRecord] = useState(storedRecord);
   const [conflictingLevel, setConflictingLevel] = useState<StockLevel | null>(null);
   const form = useForm<Values, unknown, Update>({
     defaultValues: getValues(record) as DefaultValues<Values>,
@@ -73,7 +74,7 @@ export function useRecordForm<
   const isSubmitting = useRef(false);
 
   /** Makes `storeRecord` the baseline. Fields that the owner has not edited take its values. */
-  function rebaseForm(storeRecord: Saved): void {
+  function rebaseForm(storeRecord: Baseline): void {
     const storeValues = getValues(storeRecord);
     const values = mergeStoreValues(form.getValues(), storeValues, sentChanges.current);
     sentChanges.current = [];
@@ -83,6 +84,13 @@ export function useRecordForm<
       form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>);
     }
   }
+
+  // The form opens on a cached record. Saving its outdated gallery would remove newer photos.
+  const rebaseUneditedForm = useEffectEvent(() => {
+    const isEdited = form.formState.isDirty || sentChanges.current.length > 0;
+    if (storedRecord !== record && !isEdited) rebaseForm(storedRecord);
+  });
+  useEffect(() => rebaseUneditedForm(), [storedRecord]);
 
   function showFieldErrors(fieldErrors: Record<string, string>): void {
     const entries = Object.entries(fieldErrors).filter(([name]) => TEXT_FIELD_NAMES.includes(name));

@@ -24,7 +24,7 @@ export function useVariationForm(
   const capabilities = getVariationCapabilities(product);
 
   return useRecordForm<Variation, Variation, PriceAndStockValues, VariationUpdate>({
-    initialRecord: initialVariation,
+    storedRecord: initialVariation,
     recordSchema: variationSchema,
     getValues: variation => getPriceAndStockValues(getVariationPriceAndStock(variation), currency),
     createSchema: variation =>

@@ -4,7 +4,6 @@ import { moneySchema, periodSchema, timestampSchema } from '../../core/api/commo
 import { storeInfoSchema } from '../../core/api/storeInfo.schema';
 
 const dailyRevenueSchema = z.object({ date: z.iso.date(), revenue: moneySchema });
-export type DailyRevenue = z.infer<typeof dailyRevenueSchema>;
 
 const hourlyRevenueSchema = z.object({ startsAt: timestampSchema, revenue: moneySchema });
 export type HourlyRevenue = z.infer<typeof hourlyRevenueSchema>;

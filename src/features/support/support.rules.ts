@@ -1,14 +1,10 @@
+import { countCharacters } from '../../core/format/text';
 import type { Ticket, TicketSummary } from './support.schema';
 
 export const MAX_REPLY_LENGTH = 5000;
 
-/** Counts code points without the surrounding white space, as the store does. */
-export function getReplyLength(draft: string): number {
-  return [...draft.trim()].length;
-}
-
 export function isValidReply(draft: string): boolean {
-  const length = getReplyLength(draft);
+  const length = countCharacters(draft);
   return length >= 1 && length <= MAX_REPLY_LENGTH;
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useSummaryUntilLoaded } from '../../core/cache/useSummaryUntilLoaded';
 import { QueryScrollView } from '../../features/connection/components/QueryScrollView';
 import { useOfflineReason } from '../../features/connection/useOfflineReason';
 import { CustomerCard } from '../../features/orders/components/CustomerCard';
@@ -23,21 +24,20 @@ import { Banner } from '../../ui/components/Banner';
 import { IconButton } from '../../ui/components/IconButton';
 import { useHeaderOptions } from '../../ui/components/useHeaderOptions';
 
-export function OrderDetailScreen(props: RootScreenProps<'OrderDetail'>): ReactElement {
-  // Navigation can give a mounted screen another order, which must not inherit its forms.
-  return <OrderDetail key={props.route.params.orderId} {...props} />;
-}
-
-function OrderDetail({ navigation, route }: RootScreenProps<'OrderDetail'>): ReactElement {
-  const { orderId, summary } = route.params;
+export function OrderDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'OrderDetail'>): ReactElement {
+  const { orderId } = route.params;
   const query = useOrder(orderId);
+  const summary = useSummaryUntilLoaded(route.params.summary, query);
   const notesQuery = useOrderNotes(orderId);
-  const statusFlow = useOrderStatusChange(orderId);
+  const statusFlow = useOrderStatusChange(orderId, query.data?.status);
   const offlineReason = useOfflineReason();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isNoteSheetVisible, setIsNoteSheetVisible] = useState(false);
 
-  const knownOrder = query.error?.kind === 'notFound' ? undefined : (query.data ?? summary);
+  const knownOrder = query.data ?? summary;
   const disabledReason = (knownOrder && getLockedReason(knownOrder)) ?? offlineReason;
   const isEditable = disabledReason === null;
   const openNoteSheet = (): void => setIsNoteSheetVisible(true);

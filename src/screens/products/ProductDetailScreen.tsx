@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useSummaryUntilLoaded } from '../../core/cache/useSummaryUntilLoaded';
 import { QueryScrollView } from '../../features/connection/components/QueryScrollView';
 import { useOfflineReason } from '../../features/connection/useOfflineReason';
 import { ProductFacts } from '../../features/products/components/ProductFacts';
@@ -22,17 +23,17 @@ export function ProductDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'ProductDetail'>): ReactElement {
-  const { productId, summary } = route.params;
+  const { productId } = route.params;
   const query = useProduct(productId);
+  const summary = useSummaryUntilLoaded(route.params.summary, query);
   const { adjustStock, editVariation, sheet } = useProductSheets(query.data);
   const offlineReason = useOfflineReason();
-  const isDeleted = query.error?.kind === 'notFound';
-  const isReadOnly = offlineReason !== null || isDeleted;
+  const isReadOnly = offlineReason !== null;
   const hasLoadFailed = query.data === undefined && query.error !== null;
   const headerProduct = query.data ?? summary;
 
   useHeaderOptions({
-    action: !isDeleted && !hasLoadFailed && (
+    action: !hasLoadFailed && (
       <TextButton
         label="Edit"
         isDisabled={isReadOnly}

@@ -10,7 +10,7 @@ export function ProductEditorScreen({ route }: RootScreenProps<'ProductEditor'>)
   useHeaderOptions({ title: productId === undefined ? 'New product' : 'Edit product' });
 
   return productId === undefined ? (
-    <ProductForm initialProduct={null} />
+    <ProductForm storedProduct={null} />
   ) : (
     <StoredProductForm productId={productId} />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useSummaryUntilLoaded } from '../../core/cache/useSummaryUntilLoaded';
 import { QueryScrollView } from '../../features/connection/components/QueryScrollView';
 import type { OrderSummary } from '../../features/orders/orders.schema';
 import { TicketHeading } from '../../features/support/components/ThreadHeader';
@@ -16,8 +17,9 @@ export function TicketThreadScreen({
   navigation,
   route,
 }: RootScreenProps<'TicketThread'>): ReactElement {
-  const { ticketId, summary } = route.params;
+  const { ticketId } = route.params;
   const query = useTicket(ticketId);
+  const summary = useSummaryUntilLoaded(route.params.summary, query);
   const ticket = query.data;
   const statusChange = useTicketStatusChange(ticketId, ticket?.status);
   const knownSummary = ticket ?? summary;

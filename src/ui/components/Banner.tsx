@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
 import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useTheme } from '../useTheme';
 import { AppText } from './AppText';
@@ -19,11 +20,21 @@ interface BannerProps {
   title: string;
   detail?: string;
   action?: Action;
+  /** Has a screen reader speak the banner when it appears. True by default for the danger tone. */
+  isAnnounced?: boolean;
 }
 
-export function Banner({ tone, icon, title, detail, action }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  title,
+  detail,
+  action,
+  isAnnounced = tone === 'danger',
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const isCompactLayout = useIsCompactLayout();
+  useAnnouncement(isAnnounced ? [title, detail].filter(Boolean).join('. ') : null);
 
   return (
     <View
@@ -33,7 +44,7 @@ export function Banner({ tone, icon, title, detail, action }: BannerProps): Reac
         { backgroundColor: colors[`${tone}Surface`] },
       ]}
     >
-      <View accessible role="alert" aria-live="polite" style={styles.message}>
+      <View accessible role="alert" style={styles.message}>
         <Icon name={icon} color={tone} />
         <View style={styles.text}>
           <AppText variant="label" color={tone}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -33,6 +34,8 @@ export function Sheet({
   hasUnsavedChanges = false,
   ...panelProps
 }: SheetProps): ReactElement {
+  // A modal would cover a screen that the sheet opens, such as key re-entry.
+  const isFocused = useIsFocused();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
   async function requestClose(): Promise<void> {
@@ -42,7 +45,11 @@ export function Sheet({
   }
 
   return (
-    <Overlay isVisible={isVisible} onRequestClose={requestClose} onDismissed={onDismissed}>
+    <Overlay
+      isVisible={isVisible && isFocused}
+      onRequestClose={requestClose}
+      onDismissed={onDismissed}
+    >
       <SheetPanel {...panelProps} onRequestClose={requestClose} />
       {confirmationDialog}
     </Overlay>

@@ -4,6 +4,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { radius, sizes, spacing, typography } from '../tokens';
 import { createThemedStyles, useTheme } from '../useTheme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -74,11 +75,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error !== undefined && (
-        <AppText variant="label" color="danger" role="alert">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="secondary" color="textSecondary">
           {hint}

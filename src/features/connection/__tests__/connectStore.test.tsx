@@ -6,7 +6,12 @@ import {
   readSavedStores,
   submitConnectForm,
 } from '../../../../tests/support/connectSteps';
-import { expireRequestTimeout, FakeStore, renderApp } from '../../../../tests/support/renderApp';
+import {
+  expireRequestTimeout,
+  FakeStore,
+  goBack,
+  renderApp,
+} from '../../../../tests/support/renderApp';
 
 function renderFreshInstall(store = new FakeStore(), otherStores: FakeStore[] = []) {
   return renderApp({ store, otherStores, savedStores: [] });
@@ -41,7 +46,7 @@ test('Paste fills the key from the clipboard', async () => {
   const { platform, user } = await renderFreshInstall();
   platform.clipboard.text = 'copied-key\n';
 
-  await user.press(screen.getByRole('button', { name: 'Paste' }));
+  await user.press(screen.getByRole('button', { name: 'Paste connection key' }));
 
   expect(await screen.findByDisplayValue('copied-key')).toBeOnTheScreen();
 });
@@ -112,4 +117,22 @@ test('saves no store when the keychain fails', async () => {
 
   expect(await screen.findByText('Can’t save the key on this phone')).toBeOnTheScreen();
   expect(await readSavedStores(platform)).toEqual([]);
+});
+
+test('Paste keeps the typed key when the clipboard is empty or refused', async () => {
+  const { user } = await renderFreshInstall();
+  await user.paste(screen.getByLabelText('Connection key'), 'typed-key');
+
+  await user.press(screen.getByText('Paste'));
+
+  expect(screen.getByLabelText('Connection key')).toHaveDisplayValue('typed-key');
+});
+
+test('asks before Back discards an entered key, which the store shows only once', async () => {
+  const { user } = await renderApp({ routes: [{ name: 'AddStore' }] });
+  await user.paste(screen.getByLabelText('Connection key'), 'typed-key');
+
+  await goBack();
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { usePlatformServices } from '../../../core/platform/platformServices.context';
 import type { SavedStore } from '../../../stores/connections.store';
 import { ActionBar } from '../../../ui/components/ActionBar';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { FormLayout } from '../../../ui/components/FormLayout';
 import { FormTextField } from '../../../ui/components/FormTextField';
-import { TextButton } from '../../../ui/components/TextButton';
+import { useLeaveConfirmation } from '../../../ui/components/useLeaveConfirmation';
 import { connectFormSchema } from '../connection.schema';
 import { useConnectStore } from '../useConnectStore';
+import { PasteButton } from './PasteButton';
 
 interface ConnectFormProps {
   /** The store whose key is replaced. Its address is used and not asked for. */
@@ -27,20 +27,19 @@ export function ConnectForm({
   introduction,
   onConnected,
 }: ConnectFormProps): ReactElement {
-  const { clipboard } = usePlatformServices();
-  const { connect, isConnecting, failure, confirmationDialog } = useConnectStore({
-    storeId: savedStore?.id,
-    onConnected,
-  });
-  const { control, handleSubmit, setFocus, setValue } = useForm({
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(connectFormSchema),
     defaultValues: { baseUrl: savedStore?.baseUrl ?? '', connectionKey: '' },
   });
+  const leaving = useLeaveConfirmation(formState.isDirty);
+  const { connect, isConnecting, failure, confirmationDialog } = useConnectStore({
+    storeId: savedStore?.id,
+    onConnected: () => {
+      leaving.allowLeaving();
+      onConnected?.();
+    },
+  });
   const submitForm = (): Promise<void> => handleSubmit(connect)();
-
-  async function pasteConnectionKey(): Promise<void> {
-    setValue('connectionKey', (await clipboard.getText()).trim(), { shouldValidate: true });
-  }
 
   return (
     <FormLayout
@@ -95,9 +94,18 @@ export function ConnectForm({
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
-        trailing={<TextButton label="Paste" onPress={pasteConnectionKey} />}
+        trailing={
+          <PasteButton
+            fieldLabel="connection key"
+            isDisabled={isConnecting}
+            onPaste={text =>
+              setValue('connectionKey', text, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        }
       />
       {confirmationDialog}
+      {leaving.confirmationDialog}
     </FormLayout>
   );
 }

@@ -25,6 +25,7 @@ function RefreshBanner({ query }: { query: Query<unknown> }): ReactElement {
   return (
     <Banner
       tone="warning"
+      isAnnounced
       icon="cloud-offline-outline"
       title={`Offline — showing data from ${formatFetchTime(fetchedAt)}`}
       action={{ label: isFetching ? 'Trying…' : 'Retry', onPress: retry }}

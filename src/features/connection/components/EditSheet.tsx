@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { ApiError } from '../../../core/api/ApiError';
@@ -14,7 +13,6 @@ interface EditSheetProps extends Omit<ComponentProps<typeof Sheet>, 'onDismissed
 
 /** A sheet that saves to the store. Keep its form state outside `children`, which can unmount. */
 export function EditSheet({
-  isVisible,
   error,
   isSaving = false,
   hasUnsavedChanges,
@@ -22,13 +20,9 @@ export function EditSheet({
   footer,
   ...sheetProps
 }: EditSheetProps): ReactElement {
-  const isFocused = useIsFocused();
-
   return (
     <Sheet
       {...sheetProps}
-      // A modal would cover the key re-entry screen that the error's action opens.
-      isVisible={isVisible && isFocused}
       hasUnsavedChanges={hasUnsavedChanges && !isSaving}
       onRequestClose={() => !isSaving && onRequestClose()}
       footer={

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useConnections, useCurrentStore } from '../../../stores/connections.context';
-import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
+import { ErrorText } from '../../../ui/components/ErrorText';
 import { IconTile } from '../../../ui/components/IconTile';
 import { InfoRow } from '../../../ui/components/InfoRow';
 import { TextField } from '../../../ui/components/TextField';
@@ -44,9 +44,7 @@ export function LowStockSetting(): ReactElement {
         }
       />
       {error !== undefined && (
-        <AppText variant="label" color="danger" role="alert">
-          {`${error}. It stays at ${store.lowStockThreshold} until then.`}
-        </AppText>
+        <ErrorText message={`${error}. It stays at ${store.lowStockThreshold} until then.`} />
       )}
     </Card>
   );

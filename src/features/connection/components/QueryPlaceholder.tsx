@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Query } from '../../../core/cache/useCachedQuery';
 import { MessageState } from '../../../ui/components/MessageState';
 import { SkeletonRows } from '../../../ui/components/Skeleton';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useErrorPresentation } from '../useErrorPresentation';
 
 interface QueryPlaceholderProps {
@@ -16,5 +17,8 @@ export function QueryPlaceholder({
   skeleton = <SkeletonRows rowCount={8} />,
 }: QueryPlaceholderProps): ReactElement {
   const presentError = useErrorPresentation();
-  return query.error ? <MessageState {...presentError(query.error, query.retry)} /> : skeleton;
+  const presentation = query.error && presentError(query.error, query.retry);
+  useAnnouncement(presentation?.title ?? null);
+
+  return presentation ? <MessageState {...presentation} /> : skeleton;
 }

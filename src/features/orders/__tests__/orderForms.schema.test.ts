@@ -23,7 +23,7 @@ test.each(['javascript:alert(1)', 'ftp://carrier.example', 'see the label', '940
 test('refuses a tracking number of 101 characters', () => {
   const result = trackingFormSchema.safeParse({ carrier: '', number: '1'.repeat(101), url: '' });
 
-  expect(result.error?.issues[0]?.message).toBe('Use up to 100 characters.');
+  expect(result.error?.issues[0]?.message).toBe('Use up to 100 characters');
 });
 
 test('counts an emoji in a note as one character', () => {

@@ -9,6 +9,7 @@ import { Divider } from '../../../ui/components/Divider';
 import { Icon } from '../../../ui/components/Icon';
 import { ProgressBar } from '../../../ui/components/ProgressBar';
 import { spacing } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { EditSheet } from '../../connection/components/EditSheet';
 import {
   describeChangedCount,
@@ -28,11 +29,13 @@ interface BulkResultsSheetProps {
 
 export function BulkResultsSheet({ bulkChange, run }: BulkResultsSheetProps): ReactElement {
   const { results, status, isRunning } = run;
+  const title = describeChangedCount(results, status);
+  useAnnouncement(isRunning ? null : title);
 
   return (
     <EditSheet
       isVisible={bulkChange.isSheetVisible}
-      title={describeChangedCount(results, status)}
+      title={title}
       error={bulkChange.storeError}
       isScrollable={false}
       onRequestClose={isRunning ? bulkChange.stop : bulkChange.closeSheet}
@@ -73,7 +76,7 @@ function RunSummary({ results }: Pick<BulkRun, 'results'>): ReactElement | null 
   if (remainingCounts === '') return null;
 
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.header}>
+    <View accessible role="alert" style={styles.header}>
       <AppText variant="bodyMedium">{remainingCounts}</AppText>
       {countOutcome(results, 'unconfirmed') > 0 && (
         <AppText variant="secondary" color="textSecondary">

@@ -35,8 +35,13 @@ export function NoteSheet({
 }: NoteSheetProps): ReactElement {
   const isOffline = useIsOffline();
   const showToast = useToast();
-  const { mutate, isPending, error, clearError } = useAddOrderNote(orderId);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { mutate, isPending, error, reset: resetMutation } = useAddOrderNote(orderId);
+  const {
+    control,
+    formState,
+    handleSubmit,
+    reset: resetForm,
+  } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { body: '', isCustomerNote: false },
   });
@@ -47,8 +52,8 @@ export function NoteSheet({
 
   function closeSheet(): void {
     onClose();
-    clearError();
-    reset();
+    resetMutation();
+    resetForm();
   }
 
   async function saveNote(input: OrderNoteInput): Promise<void> {

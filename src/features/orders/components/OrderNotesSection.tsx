@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../../core/cache/usePagedQuery';
 import { AppText } from '../../../ui/components/AppText';
 import { Badge } from '../../../ui/components/Badge';
-import { Button } from '../../../ui/components/Button';
 import { Divider } from '../../../ui/components/Divider';
 import { Section } from '../../../ui/components/Section';
-import { SkeletonRows } from '../../../ui/components/Skeleton';
 import { TextButton } from '../../../ui/components/TextButton';
 import { spacing } from '../../../ui/tokens';
-import { ErrorBanner } from '../../connection/components/ErrorBanner';
+import { QueryRows } from '../../connection/components/QueryRows';
 import { useStoreFormat } from '../../connection/useStoreFormat';
 import { isOrderLocked } from '../orders.rules';
 import type { Order, OrderNote } from '../orders.schema';
@@ -37,38 +35,13 @@ export function OrderNotesSection({
         )
       }
     >
-      <NoteHistory query={query} />
+      <QueryRows
+        query={query}
+        renderRow={note => <NoteRow note={note} />}
+        emptyText="No notes yet."
+        nextPageLabel="Show older notes"
+      />
     </Section>
-  );
-}
-
-function NoteHistory({ query }: Pick<OrderNotesSectionProps, 'query'>): ReactElement {
-  const { data: notes, error } = query;
-  if (notes === undefined) {
-    return error ? (
-      <ErrorBanner error={error} onRetry={query.retry} />
-    ) : (
-      <SkeletonRows rowCount={2} />
-    );
-  }
-  if (notes.length === 0) return <AppText color="textSecondary">No notes yet.</AppText>;
-
-  return (
-    <>
-      {notes.map(note => (
-        <NoteRow key={note.id} note={note} />
-      ))}
-      <ErrorBanner error={query.nextPageError} />
-      {query.hasNextPage && (
-        <Button
-          label="Show older notes"
-          variant="secondary"
-          isSmall
-          isLoading={query.isLoadingNextPage}
-          onPress={query.loadNextPage}
-        />
-      )}
-    </>
   );
 }
 
@@ -92,7 +65,7 @@ function NoteRow({ note }: { note: OrderNote }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: { gap: spacing.xs, paddingBottom: spacing.xxs },
+  note: { gap: spacing.xs, paddingVertical: spacing.sm },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   author: { flexShrink: 1 },
 });

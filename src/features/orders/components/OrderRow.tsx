@@ -8,6 +8,7 @@ import {
   getStoreDate,
   getStoreToday,
 } from '../../../core/format/formatStoreDate';
+import { NO_BREAK_SPACE } from '../../../core/format/text';
 import { AppText } from '../../../ui/components/AppText';
 import { CheckMark } from '../../../ui/components/CheckMark';
 import { Icon } from '../../../ui/components/Icon';
@@ -21,8 +22,6 @@ import { getCustomerDisplayName } from '../orders.rules';
 import type { OrderSummary } from '../orders.schema';
 import { BulkOutcomeText } from './BulkOutcomeText';
 import { OrderStatusBadge } from './OrderStatusBadge';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface OrderRowProps {
   order: OrderSummary;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { usePlatformServices } from '../../../core/platform/platformServices.context';
 import { useIsOffline } from '../../../core/session/storeSession.context';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { FormTextField } from '../../../ui/components/FormTextField';
-import { TextButton } from '../../../ui/components/TextButton';
 import { EditSheet } from '../../connection/components/EditSheet';
+import { PasteButton } from '../../connection/components/PasteButton';
 import type { TrackingFormValues } from '../orderForms.schema';
 import type { OrderSummary } from '../orders.schema';
 import { getStatusConfirmation } from '../statusConfirmations';
@@ -23,14 +22,13 @@ function getSheetText(order: OrderSummary): Record<'title' | 'message' | 'confir
   const confirmation = getStatusConfirmation([order], 'completed');
   return {
     ...confirmation,
-    message: `${confirmation.message} Any tracking goes in that email.`,
+    message: `${confirmation.message} Add tracking to include it in the email.`,
   };
 }
 
 /** Confirms a completion with optional tracking, or edits the tracking of a completed order. */
 export function TrackingSheet({ flow }: { flow: StatusChangeFlow }): ReactElement | null {
   const isOffline = useIsOffline();
-  const { clipboard } = usePlatformServices();
   const { form, order, isOpen, hasUnsavedChanges, discard, submit } = flow.trackingForm;
   if (order === null) return null;
 
@@ -43,16 +41,11 @@ export function TrackingSheet({ flow }: { flow: StatusChangeFlow }): ReactElemen
   };
 
   function renderPasteButton(name: keyof TrackingFormValues, fieldLabel: string): ReactElement {
-    async function pasteText(): Promise<void> {
-      const text = (await clipboard.getText()).trim();
-      if (text !== '') form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
-    }
     return (
-      <TextButton
-        label="Paste"
-        accessibilityLabel={`Paste ${fieldLabel}`}
+      <PasteButton
+        fieldLabel={fieldLabel}
         isDisabled={flow.isPending}
-        onPress={pasteText}
+        onPaste={text => form.setValue(name, text, { shouldDirty: true, shouldValidate: true })}
       />
     );
   }

@@ -256,8 +256,8 @@ describe.each(edits)('$name', edit => {
     await fault.triggered;
 
     await goBack();
-    await pressButton('Discard');
-    await waitForRemoval('Discard');
+    await pressButton(/^(Discard|Leave)$/);
+    await waitForRemoval(/^(Discard|Leave)$/);
     while (!screen.queryByRole('button', { name: /switch store/ })) await goBack();
     await user.press(await findDashboard('Test Store'));
     await user.press(screen.getByText('Second'));

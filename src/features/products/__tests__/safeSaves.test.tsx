@@ -4,14 +4,17 @@ import {
   chooseFromLibrary,
   fillFields,
   listPostedBodies,
+  openEditor,
   pressButton,
   renderEditor,
   renderNewProductEditor,
+  renderProductDetail,
   saveProduct,
 } from '../../../../tests/support/productSteps';
 import {
   expireRequestTimeout,
   FakeStore,
+  goBack,
   moveAppToBackground,
   moveAppToForeground,
   waitForRequests,
@@ -187,4 +190,51 @@ test('keeps the edits when the app resumes after the cache has expired', async (
   clock.mockRestore();
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Market Tote');
+});
+
+describe('when the product changed in the store after its detail screen loaded', () => {
+  async function openOutdatedEditor() {
+    const store = new FakeStore();
+    const product = store.addProduct({ name: 'Linen Tote', imageIds: [store.addImage().id] });
+    const app = await renderProductDetail(store, product.id);
+    await waitForRequests();
+    product.imageIds.push(store.addImage().id);
+    const fault = store.faults.add({ kind: 'hold', route: '/products/:id' });
+    await openEditor();
+    return { ...app, product, fault };
+  }
+
+  test('an added photo does not remove the one that the store gained', async () => {
+    const { product, platform, fault } = await openOutdatedEditor();
+    fault.remove();
+    await waitForRequests();
+    platform.photos.queuePhotos('front');
+
+    await chooseFromLibrary();
+    await saveProduct();
+
+    expect(product.imageIds).toHaveLength(3);
+  });
+
+  test('the response does not replace text that was typed before it', async () => {
+    const { fault } = await openOutdatedEditor();
+    await fillFields({ Name: 'Market Tote' });
+
+    fault.remove();
+    await waitForRequests();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Market Tote');
+  });
+});
+
+test('leaving during a save does not claim that the edits are discarded', async () => {
+  const { store } = await renderEditor();
+  const fault = store.faults.add({ kind: 'hold', route: 'POST /products/:id' });
+  await fillFields({ Name: 'Market Tote' });
+  await pressButton('Save');
+  await fault.triggered;
+
+  await goBack();
+
+  expect(await screen.findByText('Leave while saving?')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -34,12 +33,9 @@ export function CategorySheet({
   onClose,
   ...listProps
 }: CategorySheetProps): ReactElement {
-  // A modal would cover the screen that "Enter key" opens.
-  const isFocused = useIsFocused();
-
   return (
     <Sheet
-      isVisible={isVisible && isFocused}
+      isVisible={isVisible}
       title={title}
       isScrollable={false}
       onRequestClose={onClose}

@@ -80,6 +80,7 @@ export function PhotoSection({ uploads, isLocked }: PhotoSectionProps): ReactEle
       {failure && (
         <Banner
           tone="warning"
+          isAnnounced
           icon={failure.source === 'camera' ? 'camera-outline' : 'images-outline'}
           {...describePickFailure(failure)}
           action={

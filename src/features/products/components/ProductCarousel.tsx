@@ -34,7 +34,8 @@ export function ProductCarousel({ photos }: { photos: CarouselPhoto[] }): ReactE
   return (
     <View
       accessible
-      role={photos.length > 1 ? 'slider' : 'img'}
+      // iOS gives `role="slider"` no adjustable trait, so VoiceOver would not send the actions.
+      accessibilityRole={photos.length > 1 ? 'adjustable' : 'image'}
       aria-label={`Photo ${position}`}
       accessibilityActions={STEP_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>

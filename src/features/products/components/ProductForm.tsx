@@ -20,10 +20,10 @@ import { StockConflictBanner } from './StockConflictBanner';
 
 const SAVE_LABELS = { uploading: 'Uploading photos…', saving: 'Saving…', deleting: 'Save' };
 
-/** Edits `initialProduct`, or creates a product when it is null. Later values of it are ignored. */
-export function ProductForm({ initialProduct }: { initialProduct: Product | null }): ReactElement {
+/** Edits `storedProduct`, or creates a product when it is null. */
+export function ProductForm({ storedProduct }: { storedProduct: Product | null }): ReactElement {
   const isOffline = useIsOffline();
-  const editor = useProductEditor(initialProduct);
+  const editor = useProductEditor(storedProduct);
   const { form, uploads, activity } = editor;
   const isBusy = activity !== null;
   const isDeleting = activity === 'deleting';
@@ -57,13 +57,13 @@ export function ProductForm({ initialProduct }: { initialProduct: Product | null
         <FieldGroup isLocked={isBusy}>
           <ProductFields product={editor.product} />
         </FieldGroup>
-        {initialProduct && (
+        {storedProduct && (
           <Button
             label={isDeleting ? 'Deleting…' : 'Delete product'}
             variant="destructiveSecondary"
             isLoading={isDeleting}
             isDisabled={isOffline || isBusy}
-            onPress={() => editor.deleteProduct(initialProduct.id)}
+            onPress={() => editor.deleteProduct(storedProduct.id)}
             style={styles.deleteButton}
           />
         )}

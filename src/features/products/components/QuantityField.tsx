@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
+import { ErrorText } from '../../../ui/components/ErrorText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { TextField } from '../../../ui/components/TextField';
 import { spacing } from '../../../ui/tokens';
@@ -53,11 +54,7 @@ export function QuantityField({ name }: { name: 'stockQuantity' | 'quantity' }):
           />
         </View>
       </View>
-      {error !== undefined && (
-        <AppText variant="label" color="danger" role="alert">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
     </View>
   );
 }

@@ -11,6 +11,7 @@ export function StockConflictBanner({ level }: { level: StockLevel | null }): Re
   return (
     <Banner
       tone="warning"
+      isAnnounced
       icon="cube-outline"
       title={
         level.stockQuantity === null

@@ -8,14 +8,14 @@ import { ProductSkeleton } from './ProductSkeleton';
 
 const SKELETON_PHOTO_HEIGHT = 100;
 
-/** Loads a product once. The form then stays mounted, even when the cached product expires. */
+/** Loads a product. The form then stays mounted, even when the cached product expires. */
 export function StoredProductForm({ productId }: { productId: number }): ReactElement {
   const query = useProduct(productId);
-  const [initialProduct, setInitialProduct] = useState(query.data);
-  if (initialProduct === undefined && query.data !== undefined) setInitialProduct(query.data);
+  const [storedProduct, setStoredProduct] = useState(query.data);
+  if (query.data !== undefined && query.data !== storedProduct) setStoredProduct(query.data);
 
-  return initialProduct ? (
-    <ProductForm initialProduct={initialProduct} />
+  return storedProduct ? (
+    <ProductForm storedProduct={storedProduct} />
   ) : (
     <FormLayout>
       <QueryPlaceholder

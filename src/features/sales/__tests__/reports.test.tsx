@@ -81,11 +81,11 @@ test('lets a screen reader step to the exact value of the next day', async () =>
   store.addOrder({ total: '4.25' });
   await renderReports(store);
 
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /\$4\.25/ });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /\$4\.25/ });
 });
 
 test('opens a top product', async () => {

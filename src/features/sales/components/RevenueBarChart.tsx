@@ -65,7 +65,8 @@ export function RevenueBarChart({ sales }: { sales: SalesTotals }): ReactElement
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no adjustable trait, so VoiceOver would not send the actions.
+      accessibilityRole="adjustable"
       aria-label={describeChart(sales, formatMoney)}
       aria-valuetext={selectedText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

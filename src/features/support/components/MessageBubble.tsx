@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatStoreTime } from '../../../core/format/formatStoreDate';
 import { AppText } from '../../../ui/components/AppText';
+import { ErrorText } from '../../../ui/components/ErrorText';
 import { TextButton } from '../../../ui/components/TextButton';
 import { radius, spacing } from '../../../ui/tokens';
 import { createThemedStyles } from '../../../ui/useTheme';
@@ -54,9 +55,7 @@ export function PendingMessage({ reply, replies }: PendingMessageProps): ReactEl
         </AppText>
       ) : (
         <View style={styles.failure}>
-          <AppText variant="label" color="danger" role="alert">
-            Not sent
-          </AppText>
+          <ErrorText message="Not sent" />
           <TextButton
             label="Retry"
             accessibilityLabel="Retry reply"

@@ -3,14 +3,16 @@ import { TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatCount, formatInteger } from '../../../core/format/formatCount';
+import { countCharacters } from '../../../core/format/text';
 import { ActionBar } from '../../../ui/components/ActionBar';
 import { AppText } from '../../../ui/components/AppText';
+import { ErrorText } from '../../../ui/components/ErrorText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { radius, sizes, spacing, typography } from '../../../ui/tokens';
 import { createThemedStyles, useTheme } from '../../../ui/useTheme';
 import { useOfflineReason } from '../../connection/useOfflineReason';
 import { useRepliesStore } from '../replies.store';
-import { getReplyLength, isValidReply, MAX_REPLY_LENGTH } from '../support.rules';
+import { isValidReply, MAX_REPLY_LENGTH } from '../support.rules';
 
 const COUNTER_START_LENGTH = MAX_REPLY_LENGTH - 500;
 
@@ -33,7 +35,7 @@ export function ReplyBox({ ticketId, canSend, onSend, notice }: ReplyBoxProps): 
       notice={
         <>
           {notice}
-          <LengthCounter length={getReplyLength(draft)} />
+          <LengthCounter length={countCharacters(draft)} />
         </>
       }
       disabledReason={useOfflineReason()}
@@ -73,10 +75,9 @@ function LengthCounter({ length }: { length: number }): ReactElement | null {
   }
 
   return (
-    <AppText variant="label" color="danger" role="alert">
-      A reply can have {formatInteger(MAX_REPLY_LENGTH)} characters. Remove{' '}
-      {formatInteger(length - MAX_REPLY_LENGTH)} to send it.
-    </AppText>
+    <ErrorText
+      message={`A reply can have ${formatInteger(MAX_REPLY_LENGTH)} characters. Remove ${formatInteger(length - MAX_REPLY_LENGTH)} to send it.`}
+    />
   );
 }
 

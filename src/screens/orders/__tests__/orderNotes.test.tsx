@@ -93,8 +93,8 @@ test('the note after one to the customer starts empty and private', async () => 
 });
 
 test.each([
-  ['a blank note', ' \n', 'Write the note first.'],
-  ['a note over the limit', 'a'.repeat(5001), 'Use up to 5,000 characters.'],
+  ['a blank note', ' \n', 'Enter a note'],
+  ['a note over the limit', 'a'.repeat(5001), 'Use up to 5,000 characters'],
 ])('refuses %s', async (_name, text, message) => {
   const { store } = await writeNote(text);
 
@@ -136,4 +136,23 @@ test('keeps the text of a note for an order that was cancelled meanwhile', async
 
   expect(await screen.findByText('This order can’t be changed')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Fragile')).toBeOnTheScreen();
+});
+
+test('a note after a discarded, unconfirmed one is a new note', async () => {
+  const { store, order } = await writeNote('Fragile');
+  const fault = store.faults.add({ kind: 'hold', route: NOTE_ROUTE, phase: 'after' });
+  await pressButton('Save private note');
+  await fault.triggered;
+  await expireRequestTimeout();
+  await screen.findByText('Store not responding');
+  fault.remove();
+  await goBack();
+  await pressButton('Discard');
+
+  await pressButton('Add note');
+  await enterText('Note', 'Gift');
+  await pressButton('Save private note');
+
+  await screen.findByText('Note added');
+  expect(order.notes).toHaveLength(2);
 });
