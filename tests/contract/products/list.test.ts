@@ -133,10 +133,11 @@ describe('search', () => {
     expect(await listProductIds({ search: word })).toEqual([]);
   });
 
-  test('refuses 201 characters', async () => {
-    const request = api.listProducts({ search: 'a'.repeat(201) });
-
-    expect(await getInvalidFields(request)).toEqual(['search']);
+  test('refuses 201 characters and names the limit', async () => {
+    await expect(api.listProducts({ search: 'a'.repeat(201) })).rejects.toMatchObject({
+      kind: 'payloadTooLarge',
+      details: { serverMessage: expect.stringContaining('200 characters') },
+    });
   });
 });
 

@@ -32,7 +32,7 @@ export function createDateInDays(dayCount: number) {
   return new Date(Math.floor(Date.now() / 1000) * 1000 + dayCount * DAY_MS);
 }
 
-export function createProductInput(overrides: Partial<ProductInput> = {}): ProductInput {
+function createProductInput(overrides: Partial<ProductInput> = {}): ProductInput {
   return {
     name: 'Linen Tote',
     description: '',
