@@ -17,6 +17,7 @@ final class Plugin {
 		$modules = self::create_modules();
 
 		( new Api( $modules ) )->register_hooks();
+		register_activation_hook( self::get_file(), array( Schema::class, 'reset_versions' ) );
 		add_action( 'init', static fn() => Schema::upgrade( $modules ), -1 );
 		add_action(
 			'before_woocommerce_init',

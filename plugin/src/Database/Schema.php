@@ -32,6 +32,11 @@ final class Schema {
 		foreach ( $modules as $module ) {
 			$module->uninstall();
 		}
+		self::reset_versions();
+	}
+
+	/** The next request then creates any table that a site migration or a failed installation left out. */
+	public static function reset_versions(): void {
 		delete_option( self::VERSIONS_OPTION );
 	}
 

@@ -19,7 +19,12 @@ export interface CapturedMail {
 }
 
 type SimulationName =
-  'customStatus' | 'orderNumbering' | 'securityPlugin' | 'printedNotice' | 'crashingSave';
+  | 'customStatus'
+  | 'orderNumbering'
+  | 'securityPlugin'
+  | 'printedNotice'
+  | 'crashingSave'
+  | 'utf8mb3Tables';
 
 export function getStoreSetting(name: 'URL' | 'USERNAME' | 'PASSWORD' | 'APPLICATION_PASSWORD') {
   const value = process.env[`TILLSIDE_STORE_${name}`];
@@ -130,4 +135,10 @@ export async function listNotices() {
 
 export async function clearNotices() {
   await requestAsAdministrator('POST', '/tillside-test/v1/notices/clear');
+}
+
+export async function setPluginStatus(status: 'active' | 'inactive') {
+  await requestAsAdministrator('POST', '/wp/v2/plugins/tillside-connect/tillside-connect', {
+    status,
+  });
 }
