@@ -1,18 +1,31 @@
 import { z } from 'zod';
 
 import type { ApiContext } from './apiContext';
-import { createValidationError } from './RestError';
+import { createValidationError, RestError } from './RestError';
 
-/** Counts code points, as PHP's `mb_strlen` does. */
+/** Matches PHP's `mb_strlen`. */
+function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(text => [...text].length <= maxLength, `Use at most ${maxLength} characters.`);
+    .refine(text => countCodePoints(text) <= maxLength, `Use at most ${maxLength} characters.`);
 }
 
-export const searchSchema = createTextSchema(200).default('');
-export const messageBodySchema = createTextSchema(5000).min(1, 'Write a message.');
+/** Text over one of the API's stated limits answers 413 instead of a field error. */
+function createLimitedTextSchema(maxLength: number): z.ZodString {
+  return z.string().check(({ value }) => {
+    if (countCodePoints(value) <= maxLength) return;
+    const message = `This is too long for the store, whose limit is ${maxLength.toLocaleString('en-US')} characters.`;
+    throw new RestError(413, 'tillside_payload_too_large', message);
+  });
+}
+
+export const searchSchema = createLimitedTextSchema(200).trim().default('');
+export const messageBodySchema = createLimitedTextSchema(5000).trim().min(1, 'Enter a message.');
 
 function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
   const result = schema.safeParse(input);

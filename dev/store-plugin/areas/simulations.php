@@ -11,13 +11,14 @@ use WP_REST_Request;
 
 const SIMULATIONS_OPTION = 'tillside_test_simulations';
 
-/** Imitations of other plugins that real stores run, by switch name. */
+/** Imitations of the plugins and databases of real stores, by switch name. */
 const SIMULATIONS = array(
 	'customStatus'   => __NAMESPACE__ . '\simulate_custom_status',
 	'orderNumbering' => __NAMESPACE__ . '\simulate_order_numbering',
 	'securityPlugin' => __NAMESPACE__ . '\simulate_security_plugin',
 	'printedNotice'  => __NAMESPACE__ . '\simulate_printed_notice',
 	'crashingSave'   => __NAMESPACE__ . '\simulate_crashing_save',
+	'utf8mb3Tables'  => __NAMESPACE__ . '\simulate_utf8mb3_tables',
 );
 
 function simulate_custom_status(): void {
@@ -67,6 +68,14 @@ function simulate_printed_notice(): void {
 /** Like a fatal error, wp_die() runs no `catch` or `finally` block. */
 function simulate_crashing_save(): void {
 	add_action( 'woocommerce_before_product_object_save', static fn() => wp_die( 'Simulated crash.', '', 500 ) );
+}
+
+/** Makes wpdb refuse emoji, as it does in tables that predate utf8mb4. The plugin's own tables are newer. */
+function simulate_utf8mb3_tables(): void {
+	$get_charset = static fn( $charset, string $table ) => false === strpos( $table, 'tillside' ) ? 'utf8mb3' : $charset;
+
+	add_filter( 'pre_get_table_charset', $get_charset, 10, 2 );
+	add_filter( 'pre_get_col_charset', $get_charset, 10, 2 );
 }
 
 /** @return array<string, bool> */

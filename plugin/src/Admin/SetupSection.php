@@ -24,8 +24,7 @@ final class SetupSection {
 	 * @param array<mixed> $fields
 	 */
 	public function create_key( array $fields ): void {
-		$name                 = is_string( $fields['key_name'] ?? null ) ? wp_check_invalid_utf8( $fields['key_name'] ) : '';
-		$this->submitted_name = Text::trim( normalize_whitespace( strtr( $name, "\r\n", '  ' ) ) );
+		$this->submitted_name = is_string( $fields['key_name'] ?? null ) ? Text::normalize_line( $fields['key_name'] ) : '';
 
 		if ( '' === $this->submitted_name ) {
 			$this->name_error = __( 'Enter a name for the phone, such as “Sam’s iPhone”.', 'tillside-connect' );

@@ -36,6 +36,24 @@ final class Text {
 		return self::trim( self::decode( preg_replace( array_keys( $replacements ), $replacements, $html ) ) );
 	}
 
+	/**
+	 * Converts every kind of line break to LF, removes other control characters except tabs, and trims.
+	 * sanitize_textarea_field() would also delete everything between "<" and ">".
+	 */
+	public static function normalize_multiline( string $text ): string {
+		// The round trip replaces invalid UTF-8 with U+FFFD, without the optional mbstring extension.
+		$text = htmlspecialchars_decode( self::encode( $text ), ENT_NOQUOTES );
+		$text = (string) preg_replace( '/\R/u', "\n", $text );
+		$text = (string) preg_replace( '/[^\P{Cc}\n\t]/u', '', $text );
+
+		return self::trim( $text );
+	}
+
+	/** Also collapses white space, so the result is safe in an email header. */
+	public static function normalize_line( string $text ): string {
+		return (string) preg_replace( '/\s+/u', ' ', self::normalize_multiline( $text ) );
+	}
+
 	/** Also removes the non-breaking and zero-width spaces that pasted text carries. */
 	public static function trim( string $text ): string {
 		$space = '[\s\x{00A0}\x{200B}\x{FEFF}]';

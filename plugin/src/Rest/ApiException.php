@@ -57,6 +57,15 @@ final class ApiException extends RuntimeException {
 		);
 	}
 
+	public static function for_text_too_long( int $max_length ): self {
+		return new self(
+			413,
+			'tillside_payload_too_large',
+			/* translators: %s: a number of characters */
+			sprintf( __( 'This is too long for the store, whose limit is %s characters.', 'tillside-connect' ), number_format_i18n( $max_length ) )
+		);
+	}
+
 	public function to_wp_error(): WP_Error {
 		return new WP_Error( $this->error_code, $this->getMessage(), $this->error_data );
 	}

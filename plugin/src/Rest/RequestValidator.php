@@ -64,7 +64,7 @@ final class RequestValidator {
 
 		switch ( $error->get_error_code() ) {
 			case 'rest_invalid_param':
-				return ApiException::for_invalid_fields( $error->get_error_data()['params'] )->to_wp_error();
+				return self::convert_invalid_arguments( $error->get_error_data() )->to_wp_error();
 			case 'rest_missing_callback_param':
 				$field_errors = array();
 				foreach ( $error->get_error_data()['params'] as $name ) {
@@ -75,6 +75,17 @@ final class RequestValidator {
 			default:
 				return $error;
 		}
+	}
+
+	/** @param array{params: array<string, string>, details: array<string, array{code: string}>} $error_data */
+	private static function convert_invalid_arguments( array $error_data ): ApiException {
+		foreach ( Arguments::MAX_LENGTHS as $name => $max_length ) {
+			if ( 'rest_too_long' === ( $error_data['details'][ $name ]['code'] ?? null ) ) {
+				return ApiException::for_text_too_long( $max_length );
+			}
+		}
+
+		return ApiException::for_invalid_fields( $error_data['params'] );
 	}
 
 	private static function assert_woocommerce_active(): void {

@@ -10,8 +10,6 @@ final class Message {
 	public const AUTHOR_CUSTOMER = 'customer';
 	public const AUTHOR_STORE    = 'store';
 
-	public const MAX_BODY_LENGTH = 5000;
-
 	public int $id;
 	public string $author;
 	public string $body;

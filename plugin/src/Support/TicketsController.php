@@ -84,12 +84,7 @@ final class TicketsController {
 
 	/** @return array<string, mixed> */
 	public function add_reply( WP_REST_Request $request, Idempotency $idempotency ): array {
-		$body = TicketText::normalize_body( $request['body'] );
-		if ( '' === $body ) {
-			throw ApiException::for_invalid_field( 'body', __( 'Enter a message.', 'tillside-connect' ) );
-		}
-
-		$ticket = $this->repository->add_message( $this->require_ticket( $request['id'] )->id, Message::AUTHOR_STORE, $body );
+		$ticket = $this->repository->add_message( $this->require_ticket( $request['id'] )->id, Message::AUTHOR_STORE, $request['body'] );
 		$result = TicketSerializer::serialize_message( $ticket->last_message );
 		$idempotency->record_result( $result );
 		TicketMailer::send( StoreReplyEmail::class, $ticket );

@@ -39,6 +39,34 @@ final class TextTest extends TestCase {
 		$this->assertSame( 'Dogs <5 kg and >2 kg', Text::convert_html( 'Dogs <5 kg and >2 kg' ) );
 	}
 
+	public function test_multiline_text_keeps_angle_brackets(): void {
+		$this->assertSame( 'Dogs <5 kg and >2 kg', Text::normalize_multiline( 'Dogs <5 kg and >2 kg' ) );
+	}
+
+	public function test_multiline_text_has_only_line_feeds(): void {
+		$this->assertSame( "a\nb\nc\nd\ne", Text::normalize_multiline( "a\r\nb\rc\vd\u{2028}e" ) );
+	}
+
+	public function test_multiline_text_loses_control_characters(): void {
+		$this->assertSame( "a\tb", Text::normalize_multiline( "a\0\t\x1Bb" ) );
+	}
+
+	public function test_multiline_text_is_trimmed_of_unicode_white_space(): void {
+		$this->assertSame( 'a  b', Text::normalize_multiline( "\u{FEFF}\u{00A0}\n a  b\u{3000}\n" ) );
+	}
+
+	public function test_multiline_text_keeps_the_valid_part_of_invalid_utf8(): void {
+		$this->assertSame( "caf\u{FFFD} au lait", Text::normalize_multiline( "caf\xE9 au lait" ) );
+	}
+
+	public function test_multiline_text_keeps_a_joined_emoji(): void {
+		$this->assertSame( "👩\u{200D}🌾", Text::normalize_multiline( "👩\u{200D}🌾" ) );
+	}
+
+	public function test_line_has_no_line_break(): void {
+		$this->assertSame( 'Hello Bcc: x@example.com', Text::normalize_line( "Hello\r\nBcc:\u{2028}x@example.com" ) );
+	}
+
 	public function test_trims_the_spaces_of_pasted_text(): void {
 		$this->assertSame( 'Voilà  à', Text::trim( "\u{FEFF} Voilà  à\u{00A0}\n\u{200B}" ) );
 	}

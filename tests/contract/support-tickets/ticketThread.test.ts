@@ -121,13 +121,21 @@ describe('reply', () => {
   test.each([
     ['empty', ''],
     ['only white space', ' \n\u00a0'],
-    ['5,001 characters', 'a'.repeat(5001)],
   ])('is refused when it is %s', async (_description, body) => {
     const { id } = await fixtures.createTicket();
 
     await expect(sendReply(id, body)).rejects.toMatchObject({
       kind: 'validation',
       details: { fieldErrors: { body: expect.any(String) } },
+    });
+  });
+
+  test('is refused with the limit when it has 5,001 characters', async () => {
+    const { id } = await fixtures.createTicket();
+
+    await expect(sendReply(id, 'a'.repeat(5001))).rejects.toMatchObject({
+      kind: 'payloadTooLarge',
+      details: { serverMessage: expect.stringContaining('5,000 characters') },
     });
   });
 

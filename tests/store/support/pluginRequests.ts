@@ -25,3 +25,8 @@ export async function requestPlugin({ method = 'GET', path, key, headers, body }
   });
   return { status: response.status, headers: response.headers, body: await response.json() };
 }
+
+/** Returns the response body, whatever the status. */
+export async function postFields(key: string, path: string, fields: object) {
+  return (await requestPlugin({ method: 'POST', path, key, body: JSON.stringify(fields) })).body;
+}

@@ -4,6 +4,7 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Products\Fields;
 
+use Tillside\Connect\Database\Charset;
 use Tillside\Connect\Format\Text;
 use Tillside\Connect\Products\Description;
 use WC_Product;
@@ -32,11 +33,12 @@ final class ContentFields implements FieldGroup {
 
 	public function apply_input( WC_Product $product, array $input ): void {
 		if ( isset( $input['name'] ) ) {
-			$product->set_name( Text::encode( self::normalize_name( $input['name'] ) ) );
+			$product->set_name( Charset::encode_unsupported( Text::encode( self::normalize_name( $input['name'] ) ) ) );
 		}
 		if ( isset( $input['description'] ) ) {
 			$format = $input['descriptionFormat'] ?? Description::detect_format( $product->get_description( 'edit' ) );
-			$product->set_description( Description::TEXT === $format ? Text::encode( $input['description'] ) : $input['description'] );
+			$html   = Description::TEXT === $format ? Text::encode( Text::normalize_multiline( $input['description'] ) ) : $input['description'];
+			$product->set_description( Charset::encode_unsupported( $html ) );
 		}
 		if ( isset( $input['status'] ) ) {
 			self::apply_status( $product, $input['status'] );

@@ -4,6 +4,7 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Products\Fields;
 
+use Tillside\Connect\Database\Charset;
 use Tillside\Connect\Database\Database;
 use Tillside\Connect\Format\Text;
 use WC_Product;
@@ -49,6 +50,6 @@ final class SkuField implements FieldGroup {
 
 	/** Themes print a SKU unescaped. Like wp-admin, this encodes only `<`, so that equal SKUs are stored alike. */
 	private static function to_stored_value( ?string $sku ): string {
-		return str_replace( '<', '&lt;', Text::trim( (string) $sku ) );
+		return str_replace( '<', '&lt;', Charset::encode_unsupported( Text::trim( (string) $sku ) ) );
 	}
 }

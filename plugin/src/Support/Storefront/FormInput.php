@@ -4,9 +4,9 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Support\Storefront;
 
-use Tillside\Connect\Support\Message;
+use Tillside\Connect\Format\Text;
+use Tillside\Connect\Rest\Arguments;
 use Tillside\Connect\Support\Ticket;
-use Tillside\Connect\Support\TicketText;
 
 /**
  * The normalized values of a storefront form, and the checks that need no stored data.
@@ -29,10 +29,10 @@ final class FormInput {
 	public function __construct( array $fields ) {
 		$read_field = static fn( string $name ): string => is_string( $fields[ "tillside_{$name}" ] ?? null ) ? $fields[ "tillside_{$name}" ] : '';
 
-		$this->subject      = TicketText::normalize_line( $read_field( 'subject' ) );
-		$this->message      = TicketText::normalize_body( $read_field( 'message' ) );
-		$this->email        = TicketText::normalize_line( $read_field( 'email' ) );
-		$this->order_number = TicketText::normalize_line( $read_field( 'order_number' ) );
+		$this->subject      = Text::normalize_line( $read_field( 'subject' ) );
+		$this->message      = Text::normalize_multiline( $read_field( 'message' ) );
+		$this->email        = Text::normalize_line( $read_field( 'email' ) );
+		$this->order_number = Text::normalize_line( $read_field( 'order_number' ) );
 		$this->order_id     = (int) $read_field( 'order_id' );
 		$this->nonce        = $read_field( 'nonce' );
 		$this->honeypot     = $read_field( 'reference' );
@@ -71,7 +71,7 @@ final class FormInput {
 	}
 
 	private function get_message_error(): ?string {
-		return self::get_length_error( $this->message, Message::MAX_BODY_LENGTH, __( 'Enter a message.', 'tillside-connect' ) );
+		return self::get_length_error( $this->message, Arguments::MAX_LENGTHS['body'], __( 'Enter a message.', 'tillside-connect' ) );
 	}
 
 	private static function get_length_error( string $text, int $max_length, string $empty_error ): ?string {

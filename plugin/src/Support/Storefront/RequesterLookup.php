@@ -6,7 +6,6 @@ namespace Tillside\Connect\Support\Storefront;
 
 use Tillside\Connect\Format\Text;
 use Tillside\Connect\Support\Requester;
-use Tillside\Connect\Support\TicketText;
 use WC_Order;
 use WP_User;
 
@@ -92,6 +91,6 @@ final class RequesterLookup {
 	}
 
 	private static function format_name( string $stored_name ): string {
-		return TicketText::normalize_line( Text::decode( $stored_name ) );
+		return Text::normalize_line( Text::decode( $stored_name ) );
 	}
 }
