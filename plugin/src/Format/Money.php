@@ -14,9 +14,4 @@ final class Money {
 	public static function format( $amount ): string {
 		return number_format( (float) $amount, wc_get_price_decimals(), '.', '' );
 	}
-
-	/** @param float|int|string|null $amount WooCommerce stores an absent price as an empty string. */
-	public static function format_optional( $amount ): ?string {
-		return null === $amount || '' === $amount ? null : self::format( $amount );
-	}
 }

@@ -23,9 +23,4 @@ final class Time {
 	public static function format_gmt( string $gmt_datetime ): string {
 		return self::format( new DateTimeImmutable( $gmt_datetime, new DateTimeZone( 'UTC' ) ) );
 	}
-
-	/** Returns a value for a GMT DATETIME column. */
-	public static function to_gmt( DateTimeInterface $time ): string {
-		return gmdate( 'Y-m-d H:i:s', $time->getTimestamp() );
-	}
 }

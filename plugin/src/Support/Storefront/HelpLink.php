@@ -17,9 +17,10 @@ final class HelpLink {
 		add_action( 'woocommerce_order_details_after_order_table', array( $this, 'output_link' ) );
 	}
 
-	public function output_link( WC_Order $order ): void {
+	/** @param mixed $order Themes override the template that passes it, and a TypeError would break the order confirmation. */
+	public function output_link( $order ): void {
 		$page_url = SupportPage::find_url();
-		if ( null === $page_url ) {
+		if ( null === $page_url || ! $order instanceof WC_Order ) {
 			return;
 		}
 
