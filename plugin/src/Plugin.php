@@ -19,12 +19,7 @@ final class Plugin {
 		( new Api( $modules ) )->register_hooks();
 		register_activation_hook( self::get_file(), array( Schema::class, 'reset_versions' ) );
 		add_action( 'init', static fn() => Schema::upgrade( $modules ), -1 );
-		add_action(
-			'before_woocommerce_init',
-			static function (): void {
-				FeaturesUtil::declare_compatibility( 'custom_order_tables', self::get_file() );
-			}
-		);
+		add_action( 'before_woocommerce_init', array( self::class, 'declare_compatibility' ) );
 		add_action(
 			'woocommerce_loaded',
 			static function () use ( $modules ): void {
@@ -36,6 +31,13 @@ final class Plugin {
 				}
 			}
 		);
+	}
+
+	/** A declaration makes WooCommerce build its feature list, with a query, and no shop page reads it. */
+	public static function declare_compatibility(): void {
+		if ( is_admin() || wp_doing_cron() || defined( 'WP_CLI' ) || WC()->is_rest_api_request() ) {
+			FeaturesUtil::declare_compatibility( 'custom_order_tables', self::get_file() );
+		}
 	}
 
 	public static function uninstall(): void {
