@@ -7,6 +7,8 @@ namespace Tillside\Connect\Products;
 use Tillside\Connect\Format\Text;
 use Tillside\Connect\Format\Thumbnails;
 use WC_Product;
+use WC_Product_Attribute;
+use WP_Term;
 
 final class VariationSerializer {
 
@@ -42,7 +44,7 @@ final class VariationSerializer {
 				continue;
 			}
 
-			$value        = $variation->get_attribute( $attribute->get_name() );
+			$value        = self::get_option_name( $variation, $attribute );
 			$attributes[] = array(
 				'label' => Text::decode( wc_attribute_label( $attribute->get_name(), $product ) ),
 				'value' => '' === $value ? __( 'Any', 'tillside-connect' ) : Text::decode( $value ),
@@ -50,5 +52,13 @@ final class VariationSerializer {
 		}
 
 		return $attributes;
+	}
+
+	/** WC_Product_Variation::get_attribute() returns the term's percent-encoded slug when the attribute's own slug is not Latin. */
+	private static function get_option_name( WC_Product $variation, WC_Product_Attribute $attribute ): string {
+		$stored_value = (string) ( $variation->get_attributes()[ sanitize_title( $attribute->get_name() ) ] ?? '' );
+		$term         = $attribute->is_taxonomy() ? get_term_by( 'slug', $stored_value, $attribute->get_taxonomy() ) : false;
+
+		return $term instanceof WP_Term ? $term->name : $stored_value;
 	}
 }

@@ -158,6 +158,24 @@ describe('data that wp-admin, importers and extensions leave', () => {
       { label: 'Logo', value: 'Any' },
     ]);
   });
+
+  test('a variation has the names of a global attribute with a Cyrillic slug', async () => {
+    const colour = await wooCommerceClient.post('/products/attributes', {
+      name: 'Цвет',
+      slug: `цвет${createUniqueWord()}`,
+    });
+    const { id } = await wooCommerceClient.post('/products', {
+      type: 'variable',
+      attributes: [{ id: colour.id, variation: true, options: ['Синий'] }],
+    });
+    await wooCommerceClient.post(`/products/${id}/variations`, {
+      attributes: [{ id: colour.id, option: 'Синий' }],
+    });
+
+    expect((await api.listVariations(id)).items[0]?.attributes).toEqual([
+      { label: 'Цвет', value: 'Синий' },
+    ]);
+  });
 });
 
 describe('a product whose type belongs to an inactive extension', () => {
