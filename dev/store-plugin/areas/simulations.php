@@ -18,6 +18,7 @@ const SIMULATIONS = array(
 	'securityPlugin' => __NAMESPACE__ . '\simulate_security_plugin',
 	'printedNotice'  => __NAMESPACE__ . '\simulate_printed_notice',
 	'crashingSave'   => __NAMESPACE__ . '\simulate_crashing_save',
+	'multiCurrency'  => __NAMESPACE__ . '\simulate_multi_currency',
 	'utf8mb3Tables'  => __NAMESPACE__ . '\simulate_utf8mb3_tables',
 );
 
@@ -68,6 +69,12 @@ function simulate_printed_notice(): void {
 /** Like a fatal error, wp_die() runs no `catch` or `finally` block. */
 function simulate_crashing_save(): void {
 	add_action( 'woocommerce_before_product_object_save', static fn() => wp_die( 'Simulated crash.', '', 500 ) );
+}
+
+/** A multi-currency plugin treats a REST request as a shopper's, and applies the currency that its user last chose. */
+function simulate_multi_currency(): void {
+	add_filter( 'woocommerce_currency', static fn(): string => 'JPY' );
+	add_filter( 'wc_get_price_decimals', '__return_zero' );
 }
 
 /** Makes wpdb refuse emoji, as it does in tables that predate utf8mb4. The plugin's own tables are newer. */

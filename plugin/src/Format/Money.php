@@ -4,6 +4,8 @@ declare( strict_types=1 );
 
 namespace Tillside\Connect\Format;
 
+use Tillside\Connect\Store\Currency;
+
 final class Money {
 
 	/**
@@ -12,6 +14,6 @@ final class Money {
 	 * @param float|int|string|null $amount Null and an empty string are zero.
 	 */
 	public static function format( $amount ): string {
-		return number_format( (float) $amount, wc_get_price_decimals(), '.', '' );
+		return number_format( (float) $amount, Currency::get_decimals(), '.', '' );
 	}
 }

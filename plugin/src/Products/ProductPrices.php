@@ -5,6 +5,7 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Products;
 
 use Tillside\Connect\Format\Time;
+use Tillside\Connect\Store\Currency;
 use WC_Product;
 
 /** Serializes the price fields that products and variations share. */
@@ -12,7 +13,7 @@ final class ProductPrices {
 
 	/** @param mixed $stored_price */
 	public static function format( $stored_price ): ?string {
-		return is_numeric( $stored_price ) ? PriceRules::format( (string) $stored_price, wc_get_price_decimals() ) : null;
+		return is_numeric( $stored_price ) ? PriceRules::format( (string) $stored_price, Currency::get_decimals() ) : null;
 	}
 
 	/** @return array<string, string|null> */

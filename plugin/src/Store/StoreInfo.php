@@ -25,7 +25,7 @@ final class StoreInfo {
 			'serverTime'               => Time::format( current_datetime() ),
 			'maxUploadBytes'           => $max_upload_bytes > 0 ? $max_upload_bytes : null,
 			'isStockManagementEnabled' => 'yes' === get_option( 'woocommerce_manage_stock' ),
-			'currency'                 => self::serialize_currency(),
+			'currency'                 => Currency::serialize(),
 			'orderStatuses'            => array_map(
 				static fn( $slug, string $label ): array => array(
 					'slug'  => (string) $slug,
@@ -42,19 +42,5 @@ final class StoreInfo {
 		$title = Text::trim( Text::decode( get_bloginfo( 'name' ) ) );
 
 		return '' === $title ? (string) wp_parse_url( home_url(), PHP_URL_HOST ) : $title;
-	}
-
-	/** @return array<string, int|string> */
-	private static function serialize_currency(): array {
-		$position = get_option( 'woocommerce_currency_pos' );
-
-		return array(
-			'code'              => get_woocommerce_currency(),
-			'symbol'            => Text::decode( get_woocommerce_currency_symbol() ),
-			'position'          => in_array( $position, array( 'right', 'left_space', 'right_space' ), true ) ? $position : 'left',
-			'decimals'          => wc_get_price_decimals(),
-			'decimalSeparator'  => Text::decode( wc_get_price_decimal_separator() ),
-			'thousandSeparator' => Text::decode( wc_get_price_thousand_separator() ),
-		);
 	}
 }

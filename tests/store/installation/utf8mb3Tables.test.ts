@@ -1,11 +1,7 @@
-import { postFields, requestPlugin } from '../support/pluginRequests';
+import { getBody, postFields } from '../support/pluginRequests';
 import { createKey, requestAsAdministrator, setSimulations } from '../support/testStore';
 
 let key: string;
-
-async function get(path: string) {
-  return (await requestPlugin({ path, key })).body;
-}
 
 function createOrder() {
   return requestAsAdministrator<{ id: number }>('POST', '/wc/v3/orders', { status: 'processing' });
@@ -37,13 +33,15 @@ test('a product is found by its emoji', async () => {
   const name = `Kids’ Room 🧸 ${crypto.randomUUID()}`;
   await postFields(key, '/products', { name, regularPrice: '24.00' });
 
-  expect(await get(`/products?search=${encodeURIComponent(name)}`)).toMatchObject({
+  expect(await getBody(key, `/products?search=${encodeURIComponent(name)}`)).toMatchObject({
     items: [{ name }],
   });
 });
 
 test('an order search for an absent emoji finds nothing', async () => {
-  expect(await get(`/orders?search=${encodeURIComponent('🦩')}`)).toMatchObject({ items: [] });
+  expect(await getBody(key, `/orders?search=${encodeURIComponent('🦩')}`)).toMatchObject({
+    items: [],
+  });
 });
 
 test('an order note keeps its emoji', async () => {
@@ -65,7 +63,7 @@ test('a status change names a key that has an emoji', async () => {
     expectedStatus: 'processing',
   });
 
-  expect((await get(`/orders/${order.id}/notes`)).items).toContainEqual(
+  expect((await getBody(key, `/orders/${order.id}/notes`)).items).toContainEqual(
     expect.objectContaining({ body: expect.stringContaining('Sam’s 📱') }),
   );
 });

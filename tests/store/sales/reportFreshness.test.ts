@@ -3,7 +3,12 @@ import { setCreationDates, setUpSalesFixtures } from '../../contract/sales/sales
 import { createStoreTime } from '../../contract/sales/storeTime';
 import { setUpContractStore } from '../../contract/support/ContractStore';
 import { wooCommerceClient } from '../../contract/support/wooCommerceClient';
-import { clearNotices, listNotices, requestAsAdministrator } from '../support/testStore';
+import {
+  clearNotices,
+  listNotices,
+  requestAsAdministrator,
+  setPluginStatus,
+} from '../support/testStore';
 
 const store = setUpContractStore();
 const fixtures = setUpSalesFixtures(store);
@@ -130,12 +135,11 @@ test('follows a line item whose product is replaced', async () => {
 });
 
 test('follows a line item that is edited while the plugin is inactive', async () => {
-  const pluginRoute = '/wp/v2/plugins/tillside-connect/tillside-connect';
-  await requestAsAdministrator('POST', pluginRoute, { status: 'inactive' });
+  await setPluginStatus('inactive');
   try {
     await editLineItem({ action: 'updateMeta', key: '_qty', value: 9 });
   } finally {
-    await requestAsAdministrator('POST', pluginRoute, { status: 'active' });
+    await setPluginStatus('active');
   }
 
   expect((await getReport()).itemsSold).toBe(10);

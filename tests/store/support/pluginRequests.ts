@@ -27,6 +27,11 @@ export async function requestPlugin({ method = 'GET', path, key, headers, body }
 }
 
 /** Returns the response body, whatever the status. */
+export async function getBody(key: string, path: string) {
+  return (await requestPlugin({ path, key })).body;
+}
+
+/** Returns the response body, whatever the status. */
 export async function postFields(key: string, path: string, fields: object) {
   return (await requestPlugin({ method: 'POST', path, key, body: JSON.stringify(fields) })).body;
 }

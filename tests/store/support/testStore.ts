@@ -24,6 +24,7 @@ type SimulationName =
   | 'securityPlugin'
   | 'printedNotice'
   | 'crashingSave'
+  | 'multiCurrency'
   | 'utf8mb3Tables';
 
 export function getStoreSetting(name: 'URL' | 'USERNAME' | 'PASSWORD' | 'APPLICATION_PASSWORD') {

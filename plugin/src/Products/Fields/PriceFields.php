@@ -5,6 +5,7 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Products\Fields;
 
 use Tillside\Connect\Products\PriceRules;
+use Tillside\Connect\Store\Currency;
 use WC_Product;
 use WC_Product_Grouped;
 use WC_Product_Variable;
@@ -21,7 +22,7 @@ final class PriceFields implements FieldGroup {
 			return array( reset( $field_names ) => __( 'This type of product has no price of its own.', 'tillside-connect' ) );
 		}
 
-		return PriceRules::get_errors( $input, $product->get_regular_price( 'edit' ), $product->get_sale_price( 'edit' ), wc_get_price_decimals() );
+		return PriceRules::get_errors( $input, $product->get_regular_price( 'edit' ), $product->get_sale_price( 'edit' ), Currency::get_decimals() );
 	}
 
 	public function apply_input( WC_Product $product, array $input ): void {
