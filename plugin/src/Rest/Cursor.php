@@ -8,7 +8,7 @@ namespace Tillside\Connect\Rest;
 final class Cursor {
 
 	public const INTEGER  = '/^-?\d{1,18}$/D';
-	public const DATETIME = '/^\d{4}-(0\d|1[0-2])-([0-2]\d|3[01]) ([01]\d|2[0-3]):[0-5]\d:[0-5]\d$/D';
+	public const DATETIME = '/^[12]\d{3}-\d\d-\d\d \d\d:\d\d:\d\d$/D';
 
 	private const SEPARATOR = '|';
 
@@ -30,10 +30,19 @@ final class Cursor {
 		$is_hexadecimal = 1 === preg_match( '/^(?:[0-9a-f]{2})+$/D', $cursor );
 		$sort_values    = $is_hexadecimal ? explode( self::SEPARATOR, (string) hex2bin( $cursor ) ) : array();
 
-		if ( count( $sort_values ) !== count( $formats ) || in_array( 0, array_map( 'preg_match', $formats, $sort_values ), true ) ) {
+		if ( count( $sort_values ) !== count( $formats ) || in_array( false, array_map( array( self::class, 'has_format' ), $sort_values, $formats ), true ) ) {
 			throw ApiException::for_invalid_field( 'cursor', __( 'cursor is not a nextCursor of this list.', 'tillside-connect' ) );
 		}
 
 		return $sort_values;
+	}
+
+	private static function has_format( string $value, string $format ): bool {
+		// MySQL 8 fails a query that compares with a date such as 31 February, which does not survive this round trip.
+		if ( self::DATETIME === $format && gmdate( 'Y-m-d H:i:s', (int) strtotime( "{$value} UTC" ) ) !== $value ) {
+			return false;
+		}
+
+		return 1 === preg_match( $format, $value );
 	}
 }

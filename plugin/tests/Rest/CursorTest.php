@@ -51,6 +51,8 @@ final class CursorTest extends TestCase {
 			'too many values'        => array( Cursor::encode( array( '2027-01-10 14:06:00', 1, 2 ) ) ),
 			'values in wrong order'  => array( Cursor::encode( array( 1482, '2027-01-10 14:06:00' ) ) ),
 			'month out of range'     => array( Cursor::encode( array( '2027-13-10 14:06:00', 1 ) ) ),
+			'day not in the month'   => array( Cursor::encode( array( '2027-02-31 14:06:00', 1 ) ) ),
+			'year 9999'              => array( Cursor::encode( array( '9999-12-31 23:59:59', 1 ) ) ),
 			'text after the integer' => array( Cursor::encode( array( '2027-01-10 14:06:00', "1\n" ) ) ),
 			'integer over 64 bits'   => array( Cursor::encode( array( '2027-01-10 14:06:00', '99999999999999999999' ) ) ),
 		);
