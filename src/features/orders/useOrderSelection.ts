@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
+import { toggleValues } from '../../core/toggleValues';
 import { isOrderLocked } from './orders.rules';
 import type { OrderSummary } from './orders.schema';
-import { toggleValues } from './toggleValues';
 
 export interface OrderSelection {
   isActive: boolean;

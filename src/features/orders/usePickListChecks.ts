@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { createSessionValue } from '../../core/session/createSessionValue';
+import { toggleValues } from '../../core/toggleValues';
 import { isItemChecked, listCheckKeys, type IdentifiedPickListItem } from './pickList.rules';
-import { toggleValues } from './toggleValues';
 
 interface PickListChecks {
   isChecked: (item: IdentifiedPickListItem) => boolean;

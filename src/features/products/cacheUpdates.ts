@@ -1,6 +1,6 @@
 import type { Page } from '../../core/api/common.schema';
 import type { CacheWriter } from '../../core/cache/cache.store';
-import { productCacheKeys } from './products.cacheKeys';
+import { productsCacheKeys } from './products.cacheKeys';
 import type { Product, Variation } from './products.schema';
 
 export function updateCachedProduct(
@@ -8,7 +8,7 @@ export function updateCachedProduct(
   productId: number,
   changes: Partial<Product>,
 ): void {
-  cache.updateData<Product>(productCacheKeys.detail(productId), product => ({
+  cache.updateData<Product>(productsCacheKeys.detail(productId), product => ({
     ...product,
     ...changes,
   }));
@@ -19,7 +19,7 @@ export function updateCachedVariation(
   productId: number,
   changes: Partial<Variation> & Pick<Variation, 'id'>,
 ): void {
-  cache.updateData<Page<Variation>>(productCacheKeys.variations(productId), page => ({
+  cache.updateData<Page<Variation>>(productsCacheKeys.variations(productId), page => ({
     ...page,
     items: page.items.map(item => (item.id === changes.id ? { ...item, ...changes } : item)),
   }));

@@ -1,3 +1,4 @@
+import { formatCount } from '../../core/format/formatCount';
 import type { Category } from './products.schema';
 
 export interface CategoryNode extends Category {
@@ -51,6 +52,7 @@ export function formatCategoryNames(
   const names = categoryIds.flatMap(
     categoryId => categories.find(({ id }) => id === categoryId)?.name ?? [],
   );
-  if (names.length < categoryIds.length) return `${categoryIds.length} selected`;
+  if (names.length < categoryIds.length)
+    return formatCount(categoryIds.length, 'category', 'categories');
   return names.join(', ') || 'None';
 }

@@ -1,4 +1,4 @@
-import { formatByteCount } from './photos.rules';
+import { formatByteCount } from '../../core/format/formatByteCount';
 import type { PhotoPickFailure } from './usePhotoPicker';
 import type { PhotoFailure } from './usePhotoUploads';
 

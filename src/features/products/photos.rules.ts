@@ -21,11 +21,3 @@ export function movePhoto(photos: EditorPhoto[], photo: EditorPhoto, index: numb
 export function removePhoto(photos: EditorPhoto[], photo: EditorPhoto): EditorPhoto[] {
   return photos.filter(({ key }) => key !== photo.key);
 }
-
-/** "2 MB", "1.5 MB" or "512 KB" */
-export function formatByteCount(byteCount: number): string {
-  const kilobytes = byteCount / 1024;
-  return kilobytes < 1024
-    ? `${Math.round(kilobytes)} KB`
-    : `${Number((kilobytes / 1024).toFixed(1))} MB`;
-}

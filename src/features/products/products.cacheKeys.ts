@@ -1,4 +1,4 @@
-export const productCacheKeys = {
+export const productsCacheKeys = {
   list: (query: object): string => `products/list/${JSON.stringify(query)}`,
   detail: (productId: number): string => `products/${productId}`,
   variations: (productId: number): string => `products/${productId}/variations`,

@@ -1,10 +1,10 @@
 import { useCachedQuery, type Query } from '../../core/cache/useCachedQuery';
-import { productCacheKeys } from './products.cacheKeys';
+import { productsCacheKeys } from './products.cacheKeys';
 import type { Product } from './products.schema';
 import { getProduct } from './products.service';
 
 export function useProduct(productId: number): Query<Product> {
-  return useCachedQuery(productCacheKeys.detail(productId), (client, signal) =>
+  return useCachedQuery(productsCacheKeys.detail(productId), (client, signal) =>
     getProduct(client, productId, signal),
   );
 }

@@ -5,7 +5,7 @@ import {
   NEW_PRODUCT_DEFAULTS,
   type ProductFormValues,
 } from './productForm.schema';
-import { productCacheKeys } from './products.cacheKeys';
+import { productsCacheKeys } from './products.cacheKeys';
 import { productSchema, type Product, type ProductUpdate } from './products.schema';
 import { createProduct, updateProduct } from './products.service';
 import { useRecordForm, type RecordForm } from './useRecordForm';
@@ -25,6 +25,6 @@ export function useProductForm(
       product === null
         ? createProduct(client, { ...NEW_PRODUCT_DEFAULTS, ...update }, idempotencyKey)
         : updateProduct(client, product.id, update, idempotencyKey),
-    updateCache: (cache, product) => cache.writeData(productCacheKeys.detail(product.id), product),
+    updateCache: (cache, product) => cache.writeData(productsCacheKeys.detail(product.id), product),
   });
 }

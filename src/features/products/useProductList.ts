@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { usePagedQuery, type PagedQuery } from '../../core/cache/usePagedQuery';
 import { useDebouncedValue } from '../../core/useDebouncedValue';
 import { useCurrentStore } from '../../stores/connections.context';
-import { productCacheKeys } from './products.cacheKeys';
+import { productsCacheKeys } from './products.cacheKeys';
 import type { Category, ProductSummary, StockFilter } from './products.schema';
 import { listProducts } from './products.service';
 
@@ -36,7 +36,7 @@ export function useProductList(): ProductList {
     stock: filters.stock ?? undefined,
     lowStockThreshold,
   };
-  const query = usePagedQuery(productCacheKeys.list(parameters), (client, cursor, signal) =>
+  const query = usePagedQuery(productsCacheKeys.list(parameters), (client, cursor, signal) =>
     listProducts(client, { ...parameters, cursor }, signal),
   );
   const hasFilters = search !== '' || filters.category !== null || filters.stock !== null;

@@ -1,10 +1,10 @@
 import { usePagedQuery, type PagedQuery } from '../../core/cache/usePagedQuery';
-import { productCacheKeys } from './products.cacheKeys';
+import { productsCacheKeys } from './products.cacheKeys';
 import type { Variation } from './products.schema';
 import { listVariations } from './products.service';
 
 export function useVariationList(productId: number): PagedQuery<Variation> {
-  return usePagedQuery(productCacheKeys.variations(productId), (client, cursor, signal) =>
+  return usePagedQuery(productsCacheKeys.variations(productId), (client, cursor, signal) =>
     listVariations(client, productId, { cursor }, signal),
   );
 }

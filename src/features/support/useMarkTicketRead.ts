@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useApiMutation } from '../../core/cache/useApiMutation';
 import { useIsOffline } from '../../core/session/storeSession.context';
-import { writeTicketSummary } from './support.cache';
+import { writeTicketSummary } from './cacheUpdates';
 import { findUnreadMessageId } from './support.rules';
 import type { Ticket } from './support.schema';
 import { markTicketRead } from './support.service';

@@ -6,8 +6,8 @@ import type { ApiError } from '../../core/api/ApiError';
 import { useApiMutation } from '../../core/cache/useApiMutation';
 import { usePlatformServices } from '../../core/platform/platformServices.context';
 import { useIsOffline } from '../../core/session/storeSession.context';
+import { writeTicketMessage } from './cacheUpdates';
 import { useRepliesStore, type PendingReply } from './replies.store';
-import { writeTicketMessage } from './support.cache';
 import type { Ticket } from './support.schema';
 import { sendTicketReply } from './support.service';
 

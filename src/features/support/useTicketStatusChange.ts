@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ApiError } from '../../core/api/ApiError';
 import { useApiMutation } from '../../core/cache/useApiMutation';
 import { useToast } from '../../ui/components/Toast';
-import { writeTicketSummary } from './support.cache';
+import { writeTicketSummary } from './cacheUpdates';
 import type { TicketStatus } from './support.schema';
 import { updateTicketStatus } from './support.service';
 

@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { toggleValues } from '../../core/toggleValues';
 import { QueryList } from '../../features/connection/components/QueryList';
 import { PickListRow } from '../../features/orders/components/PickListRow';
 import { PickListSummary } from '../../features/orders/components/PickListSummary';
 import type { IdentifiedPickListItem } from '../../features/orders/pickList.rules';
-import { toggleValues } from '../../features/orders/toggleValues';
 import { usePickList } from '../../features/orders/usePickList';
 import { usePickListChecks } from '../../features/orders/usePickListChecks';
 import type { RootScreenProps } from '../../navigation/root.routes';

@@ -6,6 +6,7 @@ import { useIsOffline } from '../../../core/session/storeSession.context';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
+import { FieldGroup } from '../../../ui/components/FieldGroup';
 import { LabelValueRow } from '../../../ui/components/LabelValueRow';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import { useToast } from '../../../ui/components/Toast';
@@ -13,7 +14,6 @@ import { EditSheet } from '../../connection/components/EditSheet';
 import { getProductTitle, getVariationTitle } from '../products.labels';
 import { stockAdjustmentSchema } from '../stockAdjustment.schema';
 import { useStockAdjustment, type StockTarget } from '../useStockAdjustment';
-import { FieldGroup } from './FieldGroup';
 import { QuantityField } from './QuantityField';
 
 const DIRECTION_OPTIONS = [

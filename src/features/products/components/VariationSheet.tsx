@@ -3,13 +3,13 @@ import { FormProvider } from 'react-hook-form';
 
 import { useIsOffline } from '../../../core/session/storeSession.context';
 import { Button } from '../../../ui/components/Button';
+import { FieldGroup } from '../../../ui/components/FieldGroup';
 import { useToast } from '../../../ui/components/Toast';
 import { EditSheet } from '../../connection/components/EditSheet';
 import { getVariationTitle } from '../products.labels';
 import { getVariationCapabilities } from '../products.rules';
 import type { Product, Variation } from '../products.schema';
 import { useVariationForm } from '../useVariationForm';
-import { FieldGroup } from './FieldGroup';
 import { PriceAndStockFields } from './PriceAndStockFields';
 import { StockConflictBanner } from './StockConflictBanner';
 

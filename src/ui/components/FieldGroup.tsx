@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../ui/tokens';
+import { spacing } from '../tokens';
 
 interface FieldGroupProps {
   /** Blocks touches: text typed during a save would be lost when the form closes. */

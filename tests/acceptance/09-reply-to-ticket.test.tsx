@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeStore, goBack, renderApp, waitForRequests } from '../support/renderApp';
 
-test('9. Reply to a ticket', async () => {
+test('check 9: a reply appears on the store side and is still there after reopening', async () => {
   const store = new FakeStore();
   const ticket = store.addTicket({ subject: 'Where is my parcel?' });
   const { user } = await renderApp({ store });
