@@ -36,6 +36,8 @@ add_test_route(
 		}
 		if ( isset( $request['type'] ) ) {
 			wp_set_object_terms( $post_id, $request['type'], 'product_type' );
+			// WooCommerce caches the type, and a persistent object cache would keep the old one.
+			\WC_Cache_Helper::invalidate_cache_group( "product_{$post_id}" );
 		}
 		clean_post_cache( $post_id );
 
