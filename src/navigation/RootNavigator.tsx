@@ -43,6 +43,9 @@ const screenOptions: NativeStackNavigationOptions = {
     fontWeight: 'normal',
   },
   headerShadowVisible: false,
+  // iOS 26 would draw a glass capsule behind buttons that have their own shape.
+  headerLeftBackgroundVisible: false,
+  headerRightBackgroundVisible: false,
   headerBackVisible: false,
   headerLeft: () => <HeaderBackButton />,
 };

@@ -46,7 +46,7 @@ test('Paste fills the key from the clipboard', async () => {
   const { platform, user } = await renderFreshInstall();
   platform.clipboard.text = 'copied-key\n';
 
-  await user.press(screen.getByRole('button', { name: 'Paste connection key' }));
+  await user.press(screen.getByRole('button', { name: 'Paste key' }));
 
   expect(await screen.findByDisplayValue('copied-key')).toBeOnTheScreen();
 });

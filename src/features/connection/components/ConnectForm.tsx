@@ -96,7 +96,7 @@ export function ConnectForm({
         onSubmitEditing={submitForm}
         trailing={
           <PasteButton
-            fieldLabel="connection key"
+            fieldLabel="key"
             isDisabled={isConnecting}
             onPaste={text =>
               setValue('connectionKey', text, { shouldDirty: true, shouldValidate: true })

@@ -25,7 +25,13 @@ test('a cancellation that was saved before a timeout leaves no error', async () 
 
 test('a cancellation that was saved before a server error is shown without a pull', async () => {
   const { store } = await renderOrderDetail();
-  store.faults.add({ kind: 'response', status: 500, body: '', route: STATUS_ROUTE, phase: 'after' });
+  store.faults.add({
+    kind: 'response',
+    status: 500,
+    body: '',
+    route: STATUS_ROUTE,
+    phase: 'after',
+  });
   await selectStatus('Cancelled');
 
   await pressButton('Cancel order');
