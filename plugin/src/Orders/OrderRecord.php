@@ -5,6 +5,7 @@ declare( strict_types=1 );
 namespace Tillside\Connect\Orders;
 
 use Tillside\Connect\Format\Text;
+use Tillside\Connect\Store\Currency;
 use Tillside\Connect\Store\OrderStatuses;
 use WC_Order;
 
@@ -47,7 +48,7 @@ final class OrderRecord {
 		$this->item_count           = (float) $row['item_count'];
 		$this->total                = (float) $row['total'];
 		$this->refunded_total       = (float) $row['refunded_total'];
-		$this->currency             = Text::decode_optional( $row['currency'] ) ?? get_woocommerce_currency();
+		$this->currency             = Text::decode_optional( $row['currency'] ) ?? Currency::get_code();
 		$this->payment_status       = $row['payment_status'];
 		$this->payment_method_id    = Text::decode_optional( $row['payment_method_id'] );
 		$this->payment_method_title = Text::decode_optional( $row['payment_method_title'] );

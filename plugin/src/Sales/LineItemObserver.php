@@ -18,8 +18,7 @@ use WC_Order_Item;
  */
 final class LineItemObserver {
 
-	private const REPORTED_META_KEYS = array( '_product_id', '_qty', '_line_total' );
-	private const BATCH_SIZE         = 1000;
+	private const BATCH_SIZE = 1000;
 
 	/** @var array<int, true> */
 	private array $order_ids = array();
@@ -69,7 +68,7 @@ final class LineItemObserver {
 	 * @param mixed      $meta_key
 	 */
 	public function record_meta_change( $meta_id, $item_id, $meta_key ): void {
-		if ( in_array( $meta_key, self::REPORTED_META_KEYS, true ) ) {
+		if ( in_array( $meta_key, SalesQuery::LINE_ITEM_META_KEYS, true ) ) {
 			$this->item_ids[ (int) $item_id ] = true;
 		}
 	}

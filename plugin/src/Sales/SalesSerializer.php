@@ -7,6 +7,7 @@ namespace Tillside\Connect\Sales;
 use DateTimeImmutable;
 use Tillside\Connect\Format\Money;
 use Tillside\Connect\Format\Time;
+use Tillside\Connect\Store\Currency;
 use Tillside\Connect\Store\OrderStatuses;
 
 final class SalesSerializer {
@@ -27,7 +28,7 @@ final class SalesSerializer {
 			'startsAt'          => Time::format( $timeline->get_period()->get_start() ),
 			'totalSales'        => $total,
 			'orderCount'        => $current_sales->get_order_count(),
-			'averageOrderValue' => Money::format( $current_sales->get_average( wc_get_price_decimals() ) ),
+			'averageOrderValue' => Money::format( $current_sales->get_average( Currency::get_decimals() ) ),
 			'daily'             => self::serialize_days( $timeline, $sales ),
 			'hourly'            => self::serialize_hours( $timeline, $sales, $now ),
 			'previousPeriod'    => array(
