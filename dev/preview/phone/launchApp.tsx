@@ -20,7 +20,7 @@ async function fetchDemoConnection(name: DemoStoreName): Promise<VerifiedConnect
   return response.json();
 }
 
-export function quitApp(): void {
+function quitApp(): void {
   root?.unmount();
 }
 

@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             title="Connection key"
             subtitle={`Ends in ${store.keySuffix}`}
             leading={<IconTile icon="key-outline" />}
-            trailing={
+            value={
               <TextButton
                 label="Replace"
                 accessibilityLabel="Replace key"
@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             title="Currency"
             subtitle="Set by your store"
             leading={<IconTile icon="cash-outline" />}
-            trailing={
+            value={
               <AppText variant="secondary" color="textSecondary" isAmount>
                 {`${store.currency.code} · ${formatMoney('1234')}`}
               </AppText>

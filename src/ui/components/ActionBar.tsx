@@ -6,6 +6,7 @@ import { sizes, spacing } from '../tokens';
 import { useIsCompactLayout } from '../useIsCompactLayout';
 import { createThemedStyles } from '../useTheme';
 import { DisabledReason } from './DisabledReason';
+import { NoticeArea } from './NoticeArea';
 
 interface ActionBarProps {
   /** Says why the actions are disabled. */
@@ -29,8 +30,10 @@ export function ActionBar({
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
-      {notice}
-      <DisabledReason reason={disabledReason} />
+      <NoticeArea>
+        {notice}
+        <DisabledReason reason={disabledReason} />
+      </NoticeArea>
       <View style={[styles.actions, !isCompactLayout && styles.actionRow]}>
         {secondaryAction && <View style={styles.secondaryAction}>{secondaryAction}</View>}
         <View style={styles.primaryAction}>{primaryAction}</View>

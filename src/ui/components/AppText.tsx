@@ -5,8 +5,13 @@ import { typography, type ColorName, type TextVariant } from '../tokens';
 import { useTheme } from '../useTheme';
 
 const MAX_FONT_SCALE = 2;
-const DISPLAY_FONT_SIZE = 24;
-const MAX_DISPLAY_FONT_SCALE = 1.3;
+const TITLE_FONT_SCALE = 1.3;
+const MAX_SCALED_FONT_SIZE = 32;
+
+/** Body text doubles. Larger text grows less, because it would leave no room on a line. */
+function getMaxFontScale(fontSize: number): number {
+  return Math.min(MAX_FONT_SCALE, Math.max(TITLE_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,11 +30,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const isDisplaySize = typography[variant].fontSize >= DISPLAY_FONT_SIZE;
 
   return (
     <Text
-      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -29,11 +29,11 @@ export function Dialog({ title, message, children, ...overlayProps }: DialogProp
             <AppText variant="heading" role="heading" isCentered>
               {title}
             </AppText>
-            <AppText color="textSecondary" isCentered style={styles.message}>
+            <AppText color="textSecondary" isCentered>
               {message}
             </AppText>
-            {children}
           </ScrollView>
+          <View style={styles.buttons}>{children}</View>
         </View>
       </View>
     </Overlay>
@@ -51,6 +51,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xl },
-  message: { marginBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  buttons: { gap: spacing.sm, padding: spacing.lg },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../tokens';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { AppText } from './AppText';
 
 interface LabelValueRowProps {
@@ -20,22 +21,25 @@ export function LabelValueRow({
   style,
 }: LabelValueRowProps): ReactElement {
   const variant = isEmphasized ? 'rowTitle' : 'bodyMedium';
-
+  const isCompactLayout = useIsCompactLayout();
   // An amount never wraps, so its label shrinks instead.
+  const labelStyle = isAmount && styles.flexible;
+  const valueStyle = [styles.value, !isAmount && styles.flexible];
+
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={[styles.row, style]}>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[!isCompactLayout && styles.row, style]}
+    >
       <AppText
         variant={variant}
         color={isEmphasized ? 'text' : 'textSecondary'}
-        style={isAmount && styles.flexible}
+        style={!isCompactLayout && labelStyle}
       >
         {label}
       </AppText>
-      <AppText
-        variant={variant}
-        isAmount={isAmount}
-        style={[styles.value, !isAmount && styles.flexible]}
-      >
+      <AppText variant={variant} isAmount={isAmount} style={!isCompactLayout && valueStyle}>
         {value}
       </AppText>
     </View>
@@ -44,6 +48,6 @@ export function LabelValueRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
   value: { textAlign: 'right' },
 });

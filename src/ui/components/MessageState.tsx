@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radius, sizes, spacing } from '../tokens';
 import { createThemedStyles } from '../useTheme';
@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import type { Action } from './Banner';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 export interface MessageStateProps {
   icon: IconName;
@@ -18,9 +20,10 @@ export interface MessageStateProps {
 /** Fills the place of missing content: empty, no matches, offline or failed. */
 export function MessageState({ icon, title, detail, action }: MessageStateProps): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
       <View style={styles.iconTile}>
         <Icon name={icon} size="xl" />
       </View>
@@ -43,6 +46,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: sizes.stateIcon,
     paddingBottom: spacing.xxl,
   },
+  shortContainer: { paddingTop: spacing.xl },
   iconTile: {
     width: sizes.stateIcon,
     height: sizes.stateIcon,

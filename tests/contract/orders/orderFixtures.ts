@@ -11,7 +11,7 @@ export interface ProductFixture {
   isVirtual?: boolean;
 }
 
-export interface OrderedProduct {
+interface OrderedProduct {
   productId: number;
   variationId?: number;
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { ApiError } from '../../../core/api/ApiError';
+import { NoticeArea } from '../../../ui/components/NoticeArea';
 import { Sheet } from '../../../ui/components/Sheet';
 import { ErrorBanner } from './ErrorBanner';
 import { OfflineNotice } from './OfflineNotice';
@@ -27,8 +28,10 @@ export function EditSheet({
       onRequestClose={() => !isSaving && onRequestClose()}
       footer={
         <>
-          <ErrorBanner error={error} />
-          <OfflineNotice />
+          <NoticeArea>
+            <ErrorBanner error={error} />
+            <OfflineNotice />
+          </NoticeArea>
           {footer}
         </>
       }

@@ -29,7 +29,7 @@ export function LowStockSetting(): ReactElement {
         title="Low stock"
         subtitle="At this number or fewer"
         leading={<IconTile icon="alert-circle-outline" />}
-        trailing={
+        value={
           <TextField
             label="Low stock threshold"
             isLabelHidden

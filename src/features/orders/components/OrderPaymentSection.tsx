@@ -29,7 +29,7 @@ export function OrderPaymentSection({
           title={getPaymentMethodLabel(paymentMethod)}
           subtitle={paymentId === null ? 'No payment was taken' : transactionId}
           leading={<IconTile icon="card-outline" />}
-          trailing={!isCompactLayout && badge}
+          value={!isCompactLayout && badge}
           onPress={paymentId === null ? undefined : () => onOpenPayment(paymentId)}
         />
       </Card>

@@ -7,6 +7,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { IconTile } from '../../../ui/components/IconTile';
 import { InfoRow } from '../../../ui/components/InfoRow';
 import { spacing } from '../../../ui/tokens';
+import { useIsCompactLayout } from '../../../ui/useIsCompactLayout';
 import { useStoreFormat } from '../../connection/useStoreFormat';
 import { getCustomerDisplayName } from '../../orders/orders.rules';
 import { getPaymentMethodIcon, getPaymentMethodLabel } from '../payments.labels';
@@ -23,6 +24,7 @@ export const PaymentRow = memo(function PaymentRow({
   onPress,
 }: PaymentRowProps): ReactElement {
   const { formatMoney } = useStoreFormat();
+  const isCompactLayout = useIsCompactLayout();
   const { method, orderNumber, createdAt, refundedTotal, currency, status } = payment;
   const isPartlyRefunded = status !== 'refunded' && !isZeroAmount(refundedTotal);
   const details = `${getPaymentMethodLabel(method)} · #${orderNumber} · ${formatStoreTime(createdAt)}`;
@@ -34,8 +36,8 @@ export const PaymentRow = memo(function PaymentRow({
         isPartlyRefunded ? `${details}\n${formatMoney(refundedTotal, currency)} refunded` : details
       }
       leading={<IconTile icon={getPaymentMethodIcon(payment.methodId)} background="surface" />}
-      trailing={
-        <View style={styles.trailing}>
+      value={
+        <View style={[styles.value, isCompactLayout && styles.stackedValue]}>
           <AppText variant="rowTitle" isAmount>
             {formatMoney(payment.amount, currency)}
           </AppText>
@@ -51,5 +53,6 @@ export const PaymentRow = memo(function PaymentRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  trailing: { alignItems: 'flex-end', gap: spacing.xxs },
+  value: { alignItems: 'flex-end', gap: spacing.xxs },
+  stackedValue: { alignItems: 'flex-start' },
 });

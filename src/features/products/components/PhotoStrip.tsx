@@ -12,6 +12,8 @@ import { MAX_PHOTO_COUNT, type EditorPhoto } from '../photos.rules';
 import type { PhotoUploads } from '../usePhotoUploads';
 import { MAX_TILE_FONT_SCALE, PhotoTile } from './PhotoTile';
 
+/** Fits the menu button above the Main label. */
+const MIN_TILE_SIZE = 76;
 const COLUMN_COUNT = 4;
 /** Cuts the last visible tile, which shows that the strip scrolls. */
 const SCROLLING_COLUMN_COUNT = 4.4;
@@ -43,7 +45,7 @@ export function PhotoStrip({
   const list = useRef<FlatList<EditorPhoto>>(null);
   const rowWidth = useWindowDimensions().width - 2 * spacing.gutter + spacing.sm;
   const columnCount = photos.length < COLUMN_COUNT ? COLUMN_COUNT : SCROLLING_COLUMN_COUNT;
-  const size = Math.floor(rowWidth / columnCount) - spacing.sm;
+  const size = Math.max(MIN_TILE_SIZE, Math.floor(rowWidth / columnCount) - spacing.sm);
 
   function revealAddedPhotos(contentWidth: number): void {
     if (photos.at(-1)?.imageId === null) list.current?.scrollToOffset({ offset: contentWidth });

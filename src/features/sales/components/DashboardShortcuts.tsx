@@ -89,7 +89,7 @@ function Shortcut({
     <Touchable onPress={onPress} style={[styles.card, isCompactLayout && styles.fullWidth]}>
       <View style={styles.titleRow}>
         <IconTile icon={icon} />
-        <AppText variant="button">{title}</AppText>
+        <AppText variant="rowTitle">{title}</AppText>
       </View>
       <View style={styles.countRow}>
         {count === 0 && (

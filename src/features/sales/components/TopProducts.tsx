@@ -36,7 +36,7 @@ function TopProductRow({ product }: { product: TopProduct }): ReactElement {
         title={name}
         subtitle={`${formatInteger(quantity)} sold${isDeleted ? ' · Deleted' : ''}`}
         leading={<Thumbnail uri={thumbnailUrl} size={sizes.thumbnailSmall} />}
-        trailing={
+        value={
           <AppText variant="rowTitle" isAmount>
             {formatMoney(revenue)}
           </AppText>
