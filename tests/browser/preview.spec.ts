@@ -34,13 +34,34 @@ test('Offline shows the offline label in the app', async ({ page }) => {
   await expect(phone.getByText(/offline/i).first()).toBeVisible();
 });
 
-test('a store fault reaches the app', async ({ page }) => {
+const messageByFault = {
+  401: 'Connection key rejected',
+  404: 'Plugin not found or inactive',
+  500: 'Store error (500)',
+  'Delay past 15 s': 'Store not responding',
+};
+
+for (const [fault, message] of Object.entries(messageByFault)) {
+  test(`the ${fault} fault reaches the app`, async ({ page }) => {
+    const phone = await openPreview(page);
+
+    await page.getByRole('button', { name: fault }).click();
+    await page.getByRole('button', { name: 'Demo store' }).click();
+
+    await expect(phone.getByText(message)).toBeVisible({ timeout: 60_000 });
+  });
+}
+
+test('Camera denied makes the editor explain the permission', async ({ page }) => {
   const phone = await openPreview(page);
+  await page.getByRole('button', { name: 'Camera denied' }).click();
+  await phone.getByRole('button', { name: /^Products/ }).click();
+  await phone.getByRole('button', { name: 'Add product' }).click();
 
-  await page.getByRole('button', { name: '401' }).click();
-  await page.getByRole('button', { name: 'Demo store' }).click();
+  await phone.getByRole('button', { name: /^Add photo/ }).click();
+  await phone.getByRole('menuitem', { name: 'Take photo' }).click();
 
-  await expect(phone.getByText('Connection key rejected')).toBeVisible();
+  await expect(phone.getByText('Camera access is off')).toBeVisible();
 });
 
 test('Dark switches the color scheme of the phone', async ({ page }) => {

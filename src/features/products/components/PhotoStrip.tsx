@@ -46,6 +46,7 @@ export function PhotoStrip({
   const rowWidth = useWindowDimensions().width - 2 * spacing.gutter + spacing.sm;
   const columnCount = photos.length < COLUMN_COUNT ? COLUMN_COUNT : SCROLLING_COLUMN_COUNT;
   const size = Math.max(MIN_TILE_SIZE, Math.floor(rowWidth / columnCount) - spacing.sm);
+  const isScrolling = (photos.length + 1) * (size + spacing.sm) > rowWidth;
 
   function revealAddedPhotos(contentWidth: number): void {
     if (photos.at(-1)?.imageId === null) list.current?.scrollToOffset({ offset: contentWidth });
@@ -87,7 +88,7 @@ export function PhotoStrip({
           style={[
             styles.addTile,
             { width: photos.length === 0 ? '100%' : size, height: size },
-            photos.length >= COLUMN_COUNT && styles.separatedTile,
+            isScrolling && styles.separatedTile,
           ]}
         >
           <Icon name="camera-outline" size="lg" />
