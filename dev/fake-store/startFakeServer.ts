@@ -34,6 +34,9 @@ export async function startFakeServer({
     overrideGlobalObjects: false,
   });
   const server = createServer((request, response) => void listener(request, response));
+  // When Jest blocks this process past the idle timeout, the server would close a connection just as
+  // the app reuses it, and the app would go offline.
+  server.keepAliveTimeout = 0;
   await once(server.listen(port, hostname), 'listening');
 
   return {

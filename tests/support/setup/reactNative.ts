@@ -15,5 +15,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 
 setUpTests();
 
-// findBy… and waitFor include real HTTP round trips, which exceed the 1 s default on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+// findBy… and waitFor include real HTTP round trips and, in a cold run, the transform of each module
+// that a screen loads on first use.
+configure({ asyncUtilTimeout: 45_000 });
