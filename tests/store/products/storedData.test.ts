@@ -160,16 +160,20 @@ describe('data that wp-admin, importers and extensions leave', () => {
   });
 
   test('a variation has the names of a global attribute with a Cyrillic slug', async () => {
+    const attributeSlug = `цвет${createUniqueWord()}`;
     const colour = await wooCommerceClient.post('/products/attributes', {
       name: 'Цвет',
-      slug: `цвет${createUniqueWord()}`,
+      slug: attributeSlug,
     });
     const { id } = await wooCommerceClient.post('/products', {
       type: 'variable',
       attributes: [{ id: colour.id, variation: true, options: ['Синий'] }],
     });
-    await wooCommerceClient.post(`/products/${id}/variations`, {
-      attributes: [{ id: colour.id, option: 'Синий' }],
+    const variation = await wooCommerceClient.post(`/products/${id}/variations`, {});
+    // WooCommerce 9.9's wc/v3 drops an attribute with such a slug, so this stores it as wp-admin does.
+    const encodeSlug = (slug: string) => encodeURIComponent(slug).toLowerCase();
+    await writeStoredProduct(variation.id, {
+      meta: { [`attribute_pa_${encodeSlug(attributeSlug)}`]: encodeSlug('синий') },
     });
 
     expect((await api.listVariations(id)).items[0]?.attributes).toEqual([
