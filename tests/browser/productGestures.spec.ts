@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { expect, openApp, test } from '../support/previewTest';
 
 const LONG_PRESS_DURATION_MS = 900;
+const REST_DURATION_MS = 400;
 
 async function openLinenTote(page: Page) {
   await openApp(page, { routes: [{ name: 'ProductsList' }] });
@@ -19,10 +20,12 @@ async function dragHorizontally(element: Locator, distance: number, holdDuration
   await page.mouse.down();
   await page.waitForTimeout(holdDurationMs);
   await page.mouse.move(x + distance, y, { steps: 20 });
+  // Resting before the release makes its velocity 0, whatever the machine's load.
+  await page.waitForTimeout(REST_DURATION_MS);
   await page.mouse.up();
 }
 
-test('a swipe shows the next photo in the carousel', async ({ page }) => {
+test('dragging past half of a photo shows the next one in the carousel', async ({ page }) => {
   await openLinenTote(page);
 
   await dragHorizontally(page.getByRole('slider', { name: 'Photo 1 of 3' }), -260);

@@ -15,6 +15,8 @@ import { PageIndicator } from './PageIndicator';
 /** Without looping, this mounts the current slide and one on each side. */
 const RENDER_WINDOW_SIZE = 2;
 const SWIPE_ACTIVATION_DISTANCE = 10;
+/** A swipe counts as its distance plus this much more time at its release velocity. */
+const SWIPE_MOMENTUM_SECONDS = 0.1;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Leaves vertical drags to the page's scroll view. */
@@ -48,6 +50,10 @@ export function ProductCarousel({ photos }: { photos: CarouselPhoto[] }): ReactE
         data={photos}
         loop={false}
         scrollEnabled={photos.length > 1}
+        // The `page` mode undoes even a long drag when the finger rests before it lifts.
+        snapMode="nearest"
+        snapMomentum={SWIPE_MOMENTUM_SECONDS}
+        overscrollEnabled={false}
         renderWindowSize={RENDER_WINDOW_SIZE}
         progress={progress}
         onSnapToItem={setSnappedIndex}
